@@ -21,7 +21,7 @@ _bearer_scheme = HTTPBearer(auto_error=False, bearerFormat="JWT")
 
 
 async def get_context(connection: HTTPConnection) -> ServerContext:
-    context: ServerContext = connection.state.context
+    context: ServerContext = connection.app.state.context
     return context
 
 

@@ -77,6 +77,16 @@ class ApiError(Exception):
         self.field = field
         self.headers = headers
 
+    def build_body(self) -> ResponseModel:
+        body = ErrorResponse(error_code=self.error_code, message=self.message)
+        if self.field is not None:
+            body.field = self.field
+        return body
+
+
+class OperatorError(Exception):
+    """A refused command. The CLI prints the message without a traceback."""
+
 
 def describe_errors(*error_codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     """Build a route's OpenAPI `responses` from `error_codes` and the errors of every route."""

@@ -34,5 +34,7 @@ async def update_gate_code(
     gate_code = await run_in_threadpool(
         service.update_gate_code, context.database, claims, property_id, body
     )
-    context.event_hub.publish(claims, GateCodeUpdatedEvent(gate_code=gate_code))
+    context.event_hub.publish(
+        claims.store_id, claims.code_version, GateCodeUpdatedEvent(gate_code=gate_code)
+    )
     return gate_code

@@ -31,7 +31,12 @@ async def upload_image(file: UploadFile, claims: ManagerClaims, context: Context
     """Store a JPEG or PNG of at most 1.5 MB and 2,000 px under a new, immutable path."""
     content = await file.read()
     path = await run_in_threadpool(
-        service.store_image, context.database, context.image_storage, claims, content
+        service.store_image,
+        context.database,
+        context.image_storage,
+        claims,
+        content,
+        file.content_type,
     )
     return ImageUpload(map_image_path=path)
 

@@ -42,9 +42,11 @@ async def create_property(
 ) -> Property:
     """Create a property. A repeat with the same `id` updates it and keeps a saved gate code."""
     result = await run_in_threadpool(service.create_property, context.database, claims, body)
-    context.event_hub.publish(claims, PropertiesChangedEvent())
+    context.event_hub.publish(claims.store_id, claims.code_version, PropertiesChangedEvent())
     if result.gate_code:
-        context.event_hub.publish(claims, GateCodeUpdatedEvent(gate_code=result.gate_code))
+        context.event_hub.publish(
+            claims.store_id, claims.code_version, GateCodeUpdatedEvent(gate_code=result.gate_code)
+        )
     if not result.is_new:
         response.status_code = 200
     return result.property
@@ -61,7 +63,7 @@ async def update_property(
     updated_property = await run_in_threadpool(
         service.update_property, context.database, claims, property_id, body
     )
-    context.event_hub.publish(claims, PropertiesChangedEvent())
+    context.event_hub.publish(claims.store_id, claims.code_version, PropertiesChangedEvent())
     return updated_property
 
 
@@ -71,4 +73,4 @@ async def update_property(
 async def delete_property(property_id: PropertyId, claims: ManagerClaims, context: Context) -> None:
     """Mark the property as deleted."""
     await run_in_threadpool(service.delete_property, context.database, claims, property_id)
-    context.event_hub.publish(claims, PropertiesChangedEvent())
+    context.event_hub.publish(claims.store_id, claims.code_version, PropertiesChangedEvent())
