@@ -5,6 +5,7 @@ const untranspiledPackages = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'double-metaphone',
   'lucide-react-native',
   'nativewind',
   'uuid',

@@ -1,0 +1,70 @@
+/** Parses comma-separated entries: a canonical word, then its other spellings. */
+function parseSpellings(table: string): Map<string, string> {
+  const canonicalWords = new Map<string, string>();
+  for (const entry of table.split(',')) {
+    const [canonicalWord = '', ...spellings] = entry.trim().split(/\s+/);
+    for (const spelling of [canonicalWord, ...spellings]) {
+      canonicalWords.set(spelling, canonicalWord);
+    }
+  }
+  return canonicalWords;
+}
+
+export function parseWordSet(text: string): ReadonlySet<string> {
+  return new Set(text.trim().split(/\s+/));
+}
+
+const DIRECTIONAL_SPELLINGS = parseSpellings(`
+  north n, south s, east e, west w,
+  northeast ne, northwest nw, southeast se, southwest sw`);
+
+/**
+ * The common suffixes of USPS Publication 28. "St" and "Dr" also abbreviate
+ * "Saint" and "Doctor", so each pair shares a canonical word.
+ */
+const SUFFIX_SPELLINGS = parseSpellings(`
+  alley aly, avenue ave av, bend bnd, boulevard blvd, bypass byp,
+  causeway cswy, center ctr centre, circle cir, commons common cmn cmns,
+  court ct, cove cv, creek crk, crescent cres, crossing xing,
+  drive dr doctor, expressway expy, extension ext, freeway fwy,
+  gardens gdns, glen gln, grove grv, heights hts, highway hwy, hollow holw,
+  landing lndg, lane ln, loop, manor mnr, parkway pkwy pky, pass, path, pike,
+  place pl, plaza plz, point pt pointe, ridge rdg, road rd, route rte, row,
+  run, square sq, street st str saint, terrace ter terr, trace trce,
+  trail trl, turnpike tpke, walk, way wy`);
+
+const UNIT_SPELLINGS = parseSpellings(`
+  apartment apartments apt apts, building bldg, floor, lot, number, room rm,
+  suite suites ste, unit`);
+
+const OTHER_SPELLINGS = parseSpellings(`
+  condominium condominiums condo condos, cooperative coop, fort ft,
+  fourth forth, junior jr, mount mt, mountain mtn, senior sr`);
+
+const CANONICAL_WORDS: ReadonlyMap<string, string> = new Map([
+  ...DIRECTIONAL_SPELLINGS,
+  ...SUFFIX_SPELLINGS,
+  ...UNIT_SPELLINGS,
+  ...OTHER_SPELLINGS,
+]);
+
+export function getCanonicalWord(word: string): string {
+  return CANONICAL_WORDS.get(word) ?? word;
+}
+
+export function isDirectional(word = ''): boolean {
+  return DIRECTIONAL_SPELLINGS.has(word);
+}
+
+export function isSuffix(word = ''): boolean {
+  return SUFFIX_SPELLINGS.has(word);
+}
+
+export function isUnitDesignator(word = ''): boolean {
+  return UNIT_SPELLINGS.has(word);
+}
+
+/** Accepts "north", "south", "east" and "west", the canonical words of N, S, E and W. */
+export function isLetter(word = ''): boolean {
+  return /^([a-z]|north|south|east|west)$/.test(word);
+}
