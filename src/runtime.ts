@@ -1,0 +1,104 @@
+import {type ApiClient, createApiClient} from '@/api/apiClient';
+import {sessionAtom} from '@/atoms/session';
+import {createAppStore, type JotaiStore} from '@/atoms/store';
+import {isOfflineAtom} from '@/atoms/syncStatus';
+import type {Services} from '@/services/Services';
+import {correctLockoutClock} from '@/session/lockout';
+import {
+  createSessionManager,
+  type SessionActions,
+} from '@/session/sessionManager';
+import {clearStoreData} from '@/session/sessionStore';
+import {createSyncActions, type SyncActions} from '@/sync/syncActions';
+import {startSyncEngine, type SyncEngine} from '@/sync/syncEngine';
+
+export type ManagerApi = Pick<
+  ApiClient,
+  'createProperty' | 'updateProperty' | 'deleteProperty' | 'uploadImage'
+>;
+
+export interface AppRuntime {
+  store: JotaiStore;
+  /** Begins syncing and returns the function that stops it. Can be called again after that. */
+  start(): () => void;
+  api: ManagerApi;
+  session: SessionActions;
+  sync: SyncActions;
+}
+
+/** Assembles the app's state and logic for one device. Sends nothing until start. */
+export function createAppRuntime(services: Services): AppRuntime {
+  const store = createAppStore(services);
+  let engine: SyncEngine | null = null;
+
+  const {actions, credentials, renewSession} = createSessionManager({
+    store,
+    services,
+    getApi: () => api,
+    onAccessCodeReplacementEnd: () => engine?.resync(),
+  });
+  const api = createApi();
+
+  function createApi(signal?: AbortSignal): ApiClient {
+    return createApiClient({
+      apiUrl: services.config.apiUrl,
+      transport: services.transport,
+      credentials,
+      onReachability: isReachable => store.set(isOfflineAtom, !isReachable),
+      signal,
+    });
+  }
+
+  function stopEngine(): void {
+    engine?.stop();
+    engine = null;
+  }
+
+  function start(): () => void {
+    let engineUserId: string | undefined;
+
+    /** Runs one engine per session, so that no response outlives its session. */
+    function followSession(): void {
+      const userId = store.get(sessionAtom)?.userId;
+      if (userId === engineUserId) {
+        return;
+      }
+      engineUserId = userId;
+      stopEngine();
+      if (userId !== undefined) {
+        engine = startSyncEngine({
+          store,
+          services,
+          credentials,
+          createApi,
+          renewSession,
+        });
+      }
+    }
+
+    if (store.get(sessionAtom) === null) {
+      // Completes a sign out or revocation that a crash interrupted.
+      clearStoreData(store);
+    }
+    correctLockoutClock(store);
+    followSession();
+    const stopFunctions = [
+      store.sub(sessionAtom, followSession),
+      services.appLifecycle.subscribe(() => correctLockoutClock(store)),
+      stopEngine,
+    ];
+    return () => stopFunctions.forEach(stop => stop());
+  }
+
+  return {
+    store,
+    start,
+    api,
+    session: actions,
+    sync: createSyncActions({
+      store,
+      createUuid: () => services.createUuid(),
+      getEngine: () => engine,
+    }),
+  };
+}

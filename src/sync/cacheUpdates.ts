@@ -1,0 +1,105 @@
+import {RESET} from 'jotai/utils';
+
+import type {GateCode, GateCodeList, PropertyList} from '@/api/types';
+import {
+  gateCodeCacheAtom,
+  propertiesByIdAtom,
+  propertyCacheAtom,
+} from '@/atoms/cache';
+import {pendingEditsAtom} from '@/atoms/pendingEdits';
+import type {JotaiStore} from '@/atoms/store';
+import {hasRefreshFailedAtom, lastSyncedAtAtom} from '@/atoms/syncStatus';
+import {buildSearchKey} from '@/search/searchKey';
+
+import {dropEdit} from './editStore';
+import {sortProperties} from './sortProperties';
+
+type GateCodes = Readonly<Record<string, GateCode>>;
+
+/** Responses and events arrive in any order, so only a higher version replaces a record. */
+function mergeGateCodes(
+  cached: GateCodes,
+  received: readonly GateCode[],
+): GateCodes {
+  const newerEntries = received
+    .filter(
+      ({propertyId, version}) => version > (cached[propertyId]?.version ?? 0),
+    )
+    .map(gateCode => [gateCode.propertyId, gateCode] as const);
+  return newerEntries.length === 0
+    ? cached
+    : {...cached, ...Object.fromEntries(newerEntries)};
+}
+
+/** Applies a record from an event or a save response, which leave the cursor alone. */
+export function applyGateCode(store: JotaiStore, gateCode: GateCode): void {
+  store.set(gateCodeCacheAtom, cache => {
+    const gateCodes = mergeGateCodes(cache.gateCodes, [gateCode]);
+    return gateCodes === cache.gateCodes ? cache : {...cache, gateCodes};
+  });
+}
+
+/**
+ * The cursor also advances with the other route's writes. After an empty list
+ * the old cursor selects the same records, so keeping it saves a storage write.
+ */
+function isEmptyUpdate(cursor: number | null, recordCount: number): boolean {
+  return cursor !== null && recordCount === 0;
+}
+
+export function applyGateCodeList(store: JotaiStore, list: GateCodeList): void {
+  const cache = store.get(gateCodeCacheAtom);
+  if (!isEmptyUpdate(cache.cursor, list.gateCodes.length)) {
+    store.set(gateCodeCacheAtom, {
+      cursor: list.cursor,
+      gateCodes: mergeGateCodes(cache.gateCodes, list.gateCodes),
+    });
+  }
+}
+
+function removeGateCodes(store: JotaiStore, propertyIds: string[]): void {
+  const cache = store.get(gateCodeCacheAtom);
+  if (propertyIds.some(propertyId => propertyId in cache.gateCodes)) {
+    const gateCodes = {...cache.gateCodes};
+    propertyIds.forEach(propertyId => delete gateCodes[propertyId]);
+    store.set(gateCodeCacheAtom, {...cache, gateCodes});
+  }
+}
+
+export function applyPropertyList(store: JotaiStore, list: PropertyList): void {
+  const {cursor} = store.get(propertyCacheAtom);
+  if (isEmptyUpdate(cursor, list.properties.length)) {
+    return;
+  }
+
+  const propertiesById = {...store.get(propertiesByIdAtom)};
+  const deletedNames = new Map<string, string>();
+  for (const property of list.properties) {
+    if (property.deleted) {
+      delete propertiesById[property.id];
+      deletedNames.set(property.id, property.name);
+    } else {
+      const searchKey = buildSearchKey(property);
+      propertiesById[property.id] = {...property, searchKey};
+    }
+  }
+
+  // The cursor is written last, so a crash in between repeats these steps.
+  for (const propertyId of Object.keys(store.get(pendingEditsAtom))) {
+    if (!(propertyId in propertiesById)) {
+      dropEdit(store, propertyId, deletedNames.get(propertyId) ?? null);
+    }
+  }
+  removeGateCodes(store, [...deletedNames.keys()]);
+  store.set(propertyCacheAtom, {
+    cursor: list.cursor,
+    properties: sortProperties(Object.values(propertiesById)),
+  });
+}
+
+export function clearCache(store: JotaiStore): void {
+  store.set(gateCodeCacheAtom, RESET);
+  store.set(propertyCacheAtom, RESET);
+  store.set(lastSyncedAtAtom, RESET);
+  store.set(hasRefreshFailedAtom, false);
+}
