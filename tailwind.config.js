@@ -1,4 +1,4 @@
-const palette = require('./src/theme/palette.json');
+const palette = require('./src/theme/colors.json');
 const typeScale = require('./src/theme/typeScale.json');
 
 // The palette key primarySubtle becomes the class suffix primary-subtle.
