@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useBottomPadding} from '@/hooks/useBottomPadding';
+
+const ENTRY_OFFSET = 160;
+const DISMISS_DISTANCE = 80;
+const SLIDE_TIMING = {duration: 240, easing: Easing.out(Easing.cubic)};
+
+/** Root of a transparent modal route. A backdrop tap or a drag of the handle goes back. */
+export function Sheet({children}: PropsWithChildren): ReactElement {
+  const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const offset = useSharedValue(ENTRY_OFFSET);
+
+  useEffect(() => {
+    offset.set(withTiming(0, SLIDE_TIMING));
+  }, [offset]);
+
+  const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
+    runOnJS: true,
+    onUpdate: ({translationY}) => offset.set(Math.max(0, translationY)),
+    onDeactivate: ({translationY}) => {
+      if (translationY > DISMISS_DISTANCE) {
+        navigation.goBack();
+      }
+      // The route stays after a short drag, and when the screen prevents its removal.
+      if (navigation.isFocused()) {
+        offset.set(withTiming(0, SLIDE_TIMING));
+      }
+    },
+  });
+  const slideStyle = useAnimatedStyle(
+    () => ({transform: [{translateY: offset.get()}]}),
+    [offset],
+  );
+
+  return (
+    <View
+      className="flex-1 bg-black/60"
+      style={{paddingTop: top}}
+      onAccessibilityEscape={navigation.goBack}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={navigation.goBack}
+          className="min-h-2 flex-1"
+        />
+        <Animated.View style={[styles.shrink, slideStyle]}>
+          <View
+            role="dialog"
+            className="shrink rounded-t-sheet bg-surface-elevated">
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} className="h-8 items-center pt-2.5">
+                <View className="h-[5px] w-10 rounded-full bg-border" />
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}>
+              <View className="gap-3.5 px-5" style={{paddingBottom}}>
+                {children}
+              </View>
+            </ScrollView>
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}, shrink: {flexShrink: 1}});

@@ -1,0 +1,98 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {useAtomValue} from 'jotai';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {type ReactElement, useEffect, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {CachedProperty} from '@/atoms/cache';
+import {cacheStatusAtom} from '@/atoms/syncStatus';
+import {useRefreshControl} from '@/hooks/useRefreshControl';
+
+import {EmptyState} from './EmptyState';
+import {FirstLoadFailure} from './FirstLoadFailure';
+import {ListSkeleton} from './ListSkeleton';
+import {ScrollContent} from './ScrollContent';
+
+/** FlashList would otherwise keep the first visible row in place when the filter changes. */
+const NO_SCROLL_ANCHOR = {disabled: true};
+
+interface SyncedListProps {
+  /** Already filtered by query. */
+  properties: readonly CachedProperty[];
+  query: string;
+  renderItem: ListRenderItem<CachedProperty>;
+  /** Shown when there are no properties and query is blank. */
+  emptyState: ReactElement;
+  footer?: ReactElement;
+}
+
+/** A list of cached properties with pull to refresh and its loading, failure and empty states. */
+export function SyncedList({
+  properties,
+  query,
+  renderItem,
+  emptyState,
+  footer,
+}: SyncedListProps): ReactElement {
+  const cacheStatus = useAtomValue(cacheStatusAtom);
+  const refreshControl = useRefreshControl();
+  const listRef = useRef<FlashListRef<CachedProperty>>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
+
+  if (cacheStatus === 'loading') {
+    return <ListSkeleton />;
+  }
+  if (cacheStatus === 'failed') {
+    return (
+      <ScrollContent>
+        <FirstLoadFailure />
+      </ScrollContent>
+    );
+  }
+  if (properties.length === 0) {
+    return (
+      <ScrollContent refreshControl={refreshControl}>
+        {query.trim() === '' ? (
+          emptyState
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title="No matches"
+            message={`Nothing matches “${query.trim()}”. Try fewer words, or just the house number.`}
+          />
+        )}
+      </ScrollContent>
+    );
+  }
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        data={properties}
+        renderItem={renderItem}
+        keyExtractor={getPropertyId}
+        refreshControl={refreshControl}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+function getPropertyId(property: CachedProperty): string {
+  return property.id;
+}
+
+const styles = StyleSheet.create({content: {paddingHorizontal: 20}});
