@@ -1,0 +1,79 @@
+import {useMutation} from '@tanstack/react-query';
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {lockedUntilAtom} from '@/atoms/unlockAttempts';
+import {Button} from '@/components/Button';
+import {CodeField} from '@/components/CodeField';
+import {ErrorBanner} from '@/components/ErrorBanner';
+import {useCountdownSeconds} from '@/hooks/useCountdownSeconds';
+import {useRuntime} from '@/hooks/useRuntime';
+import {validateAccessCode} from '@/utils/accessCode';
+
+import {getUnlockErrorMessage} from '../getUnlockErrorMessage';
+
+export function UnlockForm(): ReactElement {
+  const {session} = useRuntime();
+  const lockoutSeconds = useCountdownSeconds(useAtomValue(lockedUntilAtom));
+  const isLocked = lockoutSeconds > 0;
+
+  const unlockMutation = useMutation({
+    mutationFn: (code: string) => session.unlock(code),
+  });
+  const {control, handleSubmit} = useForm({defaultValues: {code: ''}});
+  const {field, fieldState} = useController({
+    control,
+    name: 'code',
+    rules: {validate: validateAccessCode},
+  });
+
+  const submitCode = handleSubmit(({code}) => {
+    if (!isLocked && !unlockMutation.isPending) {
+      unlockMutation.mutate(code.trim());
+    }
+  });
+
+  const changeCode = (code: string): void => {
+    field.onChange(code);
+    if (unlockMutation.isError && !isLocked) {
+      unlockMutation.reset();
+    }
+  };
+
+  const errorMessage =
+    fieldState.error?.message ??
+    (unlockMutation.error && getUnlockErrorMessage(unlockMutation.error));
+
+  return (
+    <View className="gap-5">
+      <View className="gap-2.5">
+        <CodeField
+          ref={field.ref}
+          label="Store access code"
+          value={field.value}
+          onChangeText={changeCode}
+          onSubmitEditing={() => submitCode()}
+          hint={
+            errorMessage
+              ? undefined
+              : '6 to 12 letters and digits. Ask your manager.'
+          }
+          isInvalid={errorMessage !== null}
+          autoFocus
+          returnKeyType="go"
+          submitBehavior="submit"
+          className="text-[20px] tracking-[3px]"
+        />
+        {errorMessage && <ErrorBanner message={errorMessage} />}
+      </View>
+      <Button
+        label={isLocked ? `Try again in ${lockoutSeconds} s` : 'Unlock'}
+        isDisabled={isLocked}
+        isBusy={unlockMutation.isPending}
+        onPress={submitCode}
+      />
+    </View>
+  );
+}

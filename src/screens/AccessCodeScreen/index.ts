@@ -1,0 +1,1 @@
+export {AccessCodeScreen} from './AccessCodeScreen';

@@ -1,0 +1,38 @@
+import {useAtomValue} from 'jotai';
+import {type ReactElement, useEffect, useRef} from 'react';
+import {Keyboard} from 'react-native';
+
+import {ConfirmationPrompt} from '@/components/ConfirmationPrompt';
+import {Sheet} from '@/components/Sheet';
+import {confirmationRequestAtom} from '@/hooks/useConfirmation';
+import type {StackScreenProps} from '@/navigation/routes';
+
+/** The sheet of useConfirmation. Every way of closing it, other than the confirm button, answers false. */
+export function ConfirmationScreen({
+  navigation,
+}: StackScreenProps<'Confirmation'>): ReactElement | null {
+  const request = useAtomValue(confirmationRequestAtom);
+  const isConfirmed = useRef(false);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return () => request?.resolve(isConfirmed.current);
+  }, [request]);
+
+  const confirmRequest = (): void => {
+    isConfirmed.current = true;
+    navigation.goBack();
+  };
+
+  return (
+    request && (
+      <Sheet>
+        <ConfirmationPrompt
+          {...request.text}
+          onConfirm={confirmRequest}
+          onCancel={navigation.goBack}
+        />
+      </Sheet>
+    )
+  );
+}

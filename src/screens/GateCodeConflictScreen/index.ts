@@ -1,0 +1,1 @@
+export {GateCodeConflictScreen} from './GateCodeConflictScreen';

@@ -1,0 +1,1 @@
+export {GateCodeEditorScreen} from './GateCodeEditorScreen';

@@ -1,0 +1,1 @@
+export {GateCodesScreen} from './GateCodesScreen';

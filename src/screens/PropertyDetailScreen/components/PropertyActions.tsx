@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactElement} from 'react';
+
+import type {Property} from '@/api/types';
+import {BottomBar} from '@/components/BottomBar';
+import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
+import {useGateCode} from '@/hooks/useGateCode';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
+
+export function PropertyActions({
+  property,
+}: {
+  property: Property;
+}): ReactElement {
+  const navigation = useNavigation();
+  const {isNarrow} = useLayoutSize();
+  const {pendingEdit} = useGateCode(property.id);
+  const editRouteName =
+    pendingEdit?.state === 'conflict' ? 'GateCodeConflict' : 'GateCodeEditor';
+
+  return (
+    <BottomBar>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Edit gate code"
+          icon={isNarrow ? undefined : Pencil}
+          onPress={() =>
+            navigation.navigate(editRouteName, {propertyId: property.id})
+          }
+        />
+      </ButtonRow>
+    </BottomBar>
+  );
+}

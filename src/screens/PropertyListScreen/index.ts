@@ -1,0 +1,1 @@
+export {PropertyListScreen} from './PropertyListScreen';

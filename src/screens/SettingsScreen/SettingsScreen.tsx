@@ -1,0 +1,34 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+
+import {sessionAtom} from '@/atoms/session';
+import {AppText} from '@/components/AppText';
+import {Screen} from '@/components/Screen';
+import {ScrollContent} from '@/components/ScrollContent';
+import {TabHeader} from '@/components/TabHeader';
+import {useServices} from '@/services/ServicesContext';
+
+import {SignOutRow} from './components/SignOutRow';
+import {ThemeSection} from './components/ThemeSection';
+
+export function SettingsScreen(): ReactElement {
+  const {config} = useServices();
+  const session = useAtomValue(sessionAtom);
+  const roleName = session?.role === 'manager' ? 'Manager' : 'Driver';
+
+  return (
+    <Screen>
+      <ScrollContent className="gap-5">
+        <TabHeader
+          title="Settings"
+          subtitle={[session?.storeName, roleName].filter(Boolean).join(' · ')}
+        />
+        <ThemeSection />
+        <SignOutRow />
+        <AppText variant="secondary" className="text-center">
+          Gatebook {config.appVersion}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}

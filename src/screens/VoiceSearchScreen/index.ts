@@ -1,0 +1,1 @@
+export {VoiceSearchScreen} from './VoiceSearchScreen';
