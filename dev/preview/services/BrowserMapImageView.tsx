@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+
+import type {MapImageViewProps} from '@/services/maps';
+
+const IMAGE_STYLE = {
+  maxWidth: 'none',
+  objectFit: 'contain',
+  pointerEvents: 'none',
+} as const;
+
+export function BrowserMapImageView({
+  uri,
+  width,
+  height,
+}: MapImageViewProps): ReactElement {
+  return (
+    <img
+      alt=""
+      data-testid="map-image"
+      src={uri}
+      style={{width, height, ...IMAGE_STYLE}}
+    />
+  );
+}
