@@ -1,0 +1,32 @@
+import {screen} from '@testing-library/react-native';
+
+import * as addressText from '@/utils/formatAddress';
+
+import {openSampleCourt} from '../../../dev/testing/gateCodeSteps';
+import {pressButton} from '../../../dev/testing/renderApp';
+
+const renderError = new Error('Render failed');
+
+async function crashPropertyDetail() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(addressText, 'formatAddress').mockImplementation(() => {
+    throw renderError;
+  });
+  return openSampleCourt();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('reports a render error', async () => {
+  const app = await crashPropertyDetail();
+
+  expect(app.services.crashReporter.errors).toEqual([renderError]);
+});
+
+it('leads back to the list', async () => {
+  await crashPropertyDetail();
+
+  await pressButton('Restart Gatebook');
+
+  expect(screen.getByLabelText('Search name or address')).toBeOnTheScreen();
+});
