@@ -8,7 +8,7 @@ import {
   createSessionManager,
   type SessionActions,
 } from '@/session/sessionManager';
-import {clearStoreData} from '@/session/sessionStore';
+import {createMapDownloads, type MapActions} from '@/sync/mapDownloads';
 import {createSyncActions, type SyncActions} from '@/sync/syncActions';
 import {startSyncEngine, type SyncEngine} from '@/sync/syncEngine';
 
@@ -24,6 +24,7 @@ export interface AppRuntime {
   api: ManagerApi;
   session: SessionActions;
   sync: SyncActions;
+  maps: MapActions;
 }
 
 /** Assembles the app's state and logic for one device. Sends nothing until start. */
@@ -31,13 +32,15 @@ export function createAppRuntime(services: Services): AppRuntime {
   const store = createAppStore(services);
   let engine: SyncEngine | null = null;
 
-  const {actions, credentials, renewSession} = createSessionManager({
+  const sessionManager = createSessionManager({
     store,
     services,
     getApi: () => api,
     onAccessCodeReplacementEnd: () => engine?.resync(),
   });
+  const {credentials, renewSession} = sessionManager;
   const api = createApi();
+  const mapDownloads = createMapDownloads({store, services, api});
 
   function createApi(signal?: AbortSignal): ApiClient {
     return createApiClient({
@@ -76,15 +79,13 @@ export function createAppRuntime(services: Services): AppRuntime {
       }
     }
 
-    if (store.get(sessionAtom) === null) {
-      // Completes a sign out or revocation that a crash interrupted.
-      clearStoreData(store);
-    }
+    sessionManager.clearEndedSession();
     correctLockoutClock(store);
     followSession();
     const stopFunctions = [
       store.sub(sessionAtom, followSession),
       services.appLifecycle.subscribe(() => correctLockoutClock(store)),
+      mapDownloads.start(),
       stopEngine,
     ];
     return () => stopFunctions.forEach(stop => stop());
@@ -94,7 +95,8 @@ export function createAppRuntime(services: Services): AppRuntime {
     store,
     start,
     api,
-    session: actions,
+    session: sessionManager.actions,
+    maps: mapDownloads.actions,
     sync: createSyncActions({
       store,
       createUuid: () => services.createUuid(),

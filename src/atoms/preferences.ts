@@ -1,8 +1,7 @@
 import type {ThemePreference} from '@/services/device';
+import type {NavigationApp} from '@/utils/navigationUrls';
 
 import {createPersistedAtom} from './persistedAtom';
-
-export type NavigationApp = 'default' | 'google' | 'waze';
 
 export const themePreferenceAtom = createPersistedAtom<ThemePreference>({
   storage: 'preferenceStorage',

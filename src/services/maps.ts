@@ -25,9 +25,13 @@ export interface MapFileStorage {
   deleteAllFiles(): Promise<void>;
 }
 
-/** Draws a local image file at width × height points. */
+/** Draws a local image file, centered and scaled to fit width × height points. */
 export interface MapImageViewProps {
   uri: string;
   width: number;
   height: number;
+  /** Reports the file's size in pixels. */
+  onLoad(imageSize: {width: number; height: number}): void;
+  /** The file is missing or cannot be decoded. */
+  onError(): void;
 }

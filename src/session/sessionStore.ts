@@ -1,6 +1,7 @@
 import {RESET} from 'jotai/utils';
 
 import type {UnlockResponse} from '@/api/types';
+import {activeNavigationAtom} from '@/atoms/activeNavigation';
 import {editQueueAtom} from '@/atoms/pendingEdits';
 import {isSessionRevokedAtom, sessionAtom} from '@/atoms/session';
 import type {JotaiStore} from '@/atoms/store';
@@ -13,6 +14,7 @@ import {assignEditQueue, resetBaseVersions} from '@/sync/editStore';
 /** Clears what no session may inherit. Add each new dataStorage atom here. */
 export function clearStoreData(store: JotaiStore): void {
   clearCache(store);
+  store.set(activeNavigationAtom, RESET);
 }
 
 export function storeNewSession(

@@ -12,6 +12,8 @@ export function BrowserMapImageView({
   uri,
   width,
   height,
+  onLoad,
+  onError,
 }: MapImageViewProps): ReactElement {
   return (
     <img
@@ -19,6 +21,13 @@ export function BrowserMapImageView({
       data-testid="map-image"
       src={uri}
       style={{width, height, ...IMAGE_STYLE}}
+      onLoad={({currentTarget}) =>
+        onLoad({
+          width: currentTarget.naturalWidth,
+          height: currentTarget.naturalHeight,
+        })
+      }
+      onError={() => onError()}
     />
   );
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 
@@ -8,6 +9,7 @@ import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {useGateCode} from '@/hooks/useGateCode';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
+import {useStartNavigation} from '@/hooks/useStartNavigation';
 
 export function PropertyActions({
   property,
@@ -15,6 +17,7 @@ export function PropertyActions({
   property: Property;
 }): ReactElement {
   const navigation = useNavigation();
+  const startNavigation = useStartNavigation();
   const {isNarrow} = useLayoutSize();
   const {pendingEdit} = useGateCode(property.id);
   const editRouteName =
@@ -30,6 +33,11 @@ export function PropertyActions({
           onPress={() =>
             navigation.navigate(editRouteName, {propertyId: property.id})
           }
+        />
+        <Button
+          label="Navigate"
+          icon={Navigation}
+          onPress={() => startNavigation(property)}
         />
       </ButtonRow>
     </BottomBar>

@@ -1,0 +1,31 @@
+import {useAtomValue, useSetAtom} from 'jotai';
+import {RESET} from 'jotai/utils';
+
+import type {Property} from '@/api/types';
+import {activeNavigationAtom} from '@/atoms/activeNavigation';
+import {navigationAppAtom} from '@/atoms/preferences';
+import {useServices} from '@/services/ServicesContext';
+import {openNavigationApp} from '@/utils/navigationApps';
+
+import {useToast} from './useToast';
+
+/** Returns a function that opens the driver's navigation app, routed to a property. */
+export function useStartNavigation(): (property: Property) => Promise<void> {
+  const {links} = useServices();
+  const preferredApp = useAtomValue(navigationAppAtom);
+  const setActiveNavigation = useSetAtom(activeNavigationAtom);
+  const showToast = useToast();
+
+  return async property => {
+    // Written first: the system can suspend this app as soon as the other one opens.
+    setActiveNavigation({propertyId: property.id, startedAt: Date.now()});
+    const hasOpened = await openNavigationApp(links, preferredApp, property);
+    if (!hasOpened) {
+      setActiveNavigation(RESET);
+      showToast({
+        tone: 'danger',
+        message: 'No navigation app opened. Install one and try again.',
+      });
+    }
+  };
+}

@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
+
+import type {Property} from '@/api/types';
+import {IconButton} from '@/components/IconButton';
+import {MapPlaceholder} from '@/components/MapPlaceholder';
+import {ZoomableMap} from '@/components/ZoomableMap';
+import {usePropertyMap} from '@/hooks/usePropertyMap';
+import {FLOATING_SHADOW} from '@/theme/palette';
+import {useTheme} from '@/theme/ThemeContext';
+import {clampNumber, type Size} from '@/utils/mapTransform';
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+const MIN_ASPECT_RATIO = 0.75;
+const MAX_ASPECT_RATIO = 2;
+
+/** The property's map, in a card that takes the image's shape within limits. */
+export function MapCard({property}: {property: Property}): ReactElement {
+  const navigation = useNavigation();
+  const {colorScheme} = useTheme();
+  const {state, markUnreadable, retryDownload} = usePropertyMap(property);
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+
+  const fitCard = ({width, height}: Size): void =>
+    setAspectRatio(
+      clampNumber(width / height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO),
+    );
+
+  if (state.status !== 'stored') {
+    return (
+      <View className="min-h-[150px] rounded-card border border-border bg-surface">
+        <MapPlaceholder status={state.status} onRetry={retryDownload} />
+      </View>
+    );
+  }
+  return (
+    <View
+      className="overflow-hidden rounded-card border border-border bg-surface"
+      style={{aspectRatio}}>
+      <ZoomableMap
+        key={state.uri}
+        uri={state.uri}
+        accessibilityLabel={`Map of ${property.name}`}
+        onLoad={fitCard}
+        onError={markUnreadable}
+      />
+      {colorScheme === 'dark' && (
+        <View
+          testID="map-dimmer"
+          className="pointer-events-none absolute inset-0 bg-black/15"
+        />
+      )}
+      <View
+        className="absolute bottom-2.5 right-2.5 rounded-control bg-surface-elevated"
+        style={FLOATING_SHADOW}>
+        <IconButton
+          icon={Maximize2}
+          accessibilityLabel="Open full-screen map"
+          onPress={() =>
+            navigation.navigate('PropertyMap', {propertyId: property.id})
+          }
+        />
+      </View>
+    </View>
+  );
+}
