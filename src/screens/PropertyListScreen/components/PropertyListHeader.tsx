@@ -1,7 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 
-import {sessionAtom} from '@/atoms/session';
+import {isManagerAtom, sessionAtom} from '@/atoms/session';
+import {IconButton} from '@/components/IconButton';
 import {TabHeader} from '@/components/TabHeader';
 import {formatCount} from '@/utils/formatCount';
 
@@ -10,6 +13,8 @@ export function PropertyListHeader({
 }: {
   propertyCount: number;
 }): ReactElement {
+  const navigation = useNavigation();
+  const isManager = useAtomValue(isManagerAtom);
   const storeName = useAtomValue(sessionAtom)?.storeName;
   const countText =
     propertyCount > 0 && formatCount(propertyCount, 'property', 'properties');
@@ -18,6 +23,17 @@ export function PropertyListHeader({
     <TabHeader
       title="Properties"
       subtitle={[storeName, countText].filter(Boolean).join(' · ')}
+      action={
+        isManager && (
+          <IconButton
+            icon={Plus}
+            color="primaryText"
+            accessibilityLabel="Add property"
+            onPress={() => navigation.navigate('PropertyEditor', {})}
+            className="bg-primary-subtle"
+          />
+        )
+      }
     />
   );
 }

@@ -1,0 +1,1 @@
+export {PropertyEditorScreen} from './PropertyEditorScreen';
