@@ -8,6 +8,7 @@ import type {Services} from '@/services/Services';
 
 import {runUnlockAttempt} from './lockout';
 import {
+  clearStoreData,
   removeRevokedSession,
   removeSignedOutSession,
   storeNewSession,
@@ -29,6 +30,8 @@ export interface SessionManager {
   credentials: Credentials;
   /** Checks the session with the API, and stores the renewed token and the store's details. */
   renewSession(api: ApiClient): Promise<void>;
+  /** Completes a sign out or revocation that a crash interrupted. Does nothing during a session. */
+  clearEndedSession(): void;
 }
 
 interface SessionManagerOptions {
@@ -111,6 +114,13 @@ export function createSessionManager({
     await tokenCache.setToken(null);
   }
 
+  function clearEndedSession(): void {
+    if (store.get(sessionAtom) === null) {
+      clearStoreData(store);
+      tokenCache.setToken(null);
+    }
+  }
+
   async function renewSession(api: ApiClient): Promise<void> {
     const sentToken = await getToken();
     const {token, userId, role, codeVersion, storeName, deliveryArea} =
@@ -135,5 +145,6 @@ export function createSessionManager({
     actions: {unlock, unlockManager, replaceAccessCode, signOut},
     credentials: {getToken, onUnauthorized},
     renewSession,
+    clearEndedSession,
   };
 }

@@ -3,6 +3,7 @@ import {gateCodeCacheAtom, propertyCacheAtom} from '@/atoms/cache';
 import type {JotaiStore} from '@/atoms/store';
 import {
   hasRefreshFailedAtom,
+  isOfflineAtom,
   lastSyncedAtAtom,
   refreshCountAtom,
 } from '@/atoms/syncStatus';
@@ -14,8 +15,8 @@ export const POLL_INTERVAL_MS = 5_000;
 export interface Refresher {
   /** Never rejects. Resolves when a refresh that began after the call has ended. */
   refreshCache(): Promise<void>;
-  /** The socket is alive, so a refreshed cache is still current. */
-  confirmCacheIsCurrent(): void;
+  /** The socket is alive: a refreshed cache is still current, and an offline state is stale. */
+  handleHeartbeat(): void;
 }
 
 interface RefresherOptions {
@@ -105,8 +106,10 @@ export function createRefresher({
 
   return {
     refreshCache,
-    confirmCacheIsCurrent() {
-      if (currentRefresh === null && !store.get(hasRefreshFailedAtom)) {
+    handleHeartbeat() {
+      if (store.get(isOfflineAtom)) {
+        refreshCache();
+      } else if (currentRefresh === null && !store.get(hasRefreshFailedAtom)) {
         store.set(lastSyncedAtAtom, Date.now());
       }
     },

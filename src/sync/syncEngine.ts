@@ -98,7 +98,7 @@ export function startSyncEngine({
         refresher.refreshCache();
         break;
       case 'heartbeat':
-        refresher.confirmCacheIsCurrent();
+        refresher.handleHeartbeat();
         break;
     }
   }
