@@ -11,7 +11,8 @@ const untranspiledPackages = [
   'uuid',
 ];
 
-module.exports = {
+const iosProject = {
+  displayName: 'ios',
   preset: '@react-native/jest-preset',
   roots: ['src', 'dev', 'scripts'],
   resolver: 'react-native-reanimated/jest/resolver',
@@ -24,5 +25,14 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['./dev/testing/setUpJest.js'],
-  testTimeout: 60_000,
 };
+
+// Resolves the .android.js files of React Native and the libraries.
+const androidProject = {
+  ...iosProject,
+  displayName: 'android',
+  haste: {...preset.haste, defaultPlatform: 'android'},
+  testMatch: ['**/src/adapters/entryPoint.test.tsx'],
+};
+
+module.exports = {projects: [iosProject, androidProject], testTimeout: 60_000};

@@ -1,0 +1,16 @@
+import './global.css';
+
+import {AppRegistry} from 'react-native';
+
+import {createNativeServices} from '@/adapters/nativeServices';
+import {App} from '@/App';
+
+import {name as appName} from './app.json';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,13 @@
+import {render, screen} from '@testing-library/react-native';
+import FastImage from 'react-native-fast-image';
+
+import {MapImageView} from './MapImageView';
+
+it('draws the file at the given size', () => {
+  render(<MapImageView uri="file:///maps/a.jpg" width={800} height={600} />);
+
+  expect(screen.UNSAFE_getByType(FastImage).props).toMatchObject({
+    source: {uri: 'file:///maps/a.jpg'},
+    style: {width: 800, height: 600},
+  });
+});
