@@ -1,0 +1,31 @@
+import {SAMPLE_STORE} from '../../dev/sampleStore/stores';
+import {findBundleProblems} from './bundleProblems';
+
+const VALID_BUNDLE = {
+  javaScript: 'start();',
+  modulePaths: ['index.js', 'node_modules/library/dev/index.js'],
+  appByteCount: 4_500_000,
+};
+
+it('accepts a bundle at the size limit', () => {
+  expect(findBundleProblems(VALID_BUNDLE)).toEqual([]);
+});
+
+it.each([
+  ['a bundle over the size limit', {appByteCount: 4_500_001}, 'got 4500001'],
+  [
+    'a module from dev/',
+    {modulePaths: ['index.js', 'dev/fakes/links.ts']},
+    'includes dev/fakes/links.ts',
+  ],
+  [
+    'a test login in any case',
+    {javaScript: `unlock("${SAMPLE_STORE.managerCode.toLowerCase()}")`},
+    `test login ${SAMPLE_STORE.managerCode}`,
+  ],
+  ['a source map without the entry point', {modulePaths: []}, 'index.js'],
+])('reports %s', (_description, changes, expectedText) => {
+  expect(findBundleProblems({...VALID_BUNDLE, ...changes})).toEqual([
+    expect.stringContaining(expectedText),
+  ]);
+});
