@@ -8,9 +8,9 @@ from pathlib import Path
 
 from sqlalchemy import (
     URL,
-    Connection,
     DateTime,
     Dialect,
+    Engine,
     MetaData,
     TypeDecorator,
     create_engine,
@@ -18,9 +18,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase, Session
 
-BUSY_TIMEOUT_SECONDS = 5.0
-# Equal to the size of AnyIO's default thread pool, so a request never waits for a connection.
-POOL_SIZE = 40
+# A request can wait this long for a connection and again for SQLite's lock. The sum is below the
+# app's 10 s timeout.
+BUSY_TIMEOUT_SECONDS = 4.0
+# Queries contend for the GIL, so more connections add memory and no throughput.
+READ_POOL_SIZE = 4
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -53,20 +55,17 @@ class Base(DeclarativeBase):
 class Database:
     """Opens transactions. Open and close each one inside a single synchronous function."""
 
-    def __init__(self, path: Path, busy_timeout_seconds: float = BUSY_TIMEOUT_SECONDS) -> None:
-        self.engine = create_engine(
-            URL.create("sqlite", database=str(path)),
-            connect_args={"isolation_level": None, "timeout": busy_timeout_seconds},
-            hide_parameters=True,
-            pool_size=POOL_SIZE,
-            pool_use_lifo=True,
-        )
-        event.listen(self.engine, "connect", _configure_connection)
+    def __init__(self, path: Path) -> None:
+        self.read_engine = _create_engine(path, READ_POOL_SIZE)
+        # SQLite has one writer at a time. Writers queue for this one connection, because SQLite's
+        # own busy handler polls with growing sleeps and can starve one of them.
+        self.write_engine = _create_engine(path, 1)
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
         """Yield a session whose queries all see one snapshot."""
-        with self._begin("BEGIN") as connection, Session(connection) as session:
+        with self.read_engine.connect() as connection, Session(connection) as session:
+            connection.exec_driver_sql("BEGIN")
             yield session
 
     @contextmanager
@@ -76,19 +75,28 @@ class Database:
         The lock is taken first, because a deferred transaction that has read fails on its first
         write, regardless of the busy timeout, if another one has committed meanwhile.
         """
-        with self._begin("BEGIN IMMEDIATE") as connection, Session(connection) as session:
+        with self.write_engine.connect() as connection, Session(connection) as session:
+            connection.exec_driver_sql("BEGIN IMMEDIATE")
             yield session
             session.flush()
             connection.commit()
 
     def close(self) -> None:
-        self.engine.dispose()
+        self.read_engine.dispose()
+        self.write_engine.dispose()
 
-    @contextmanager
-    def _begin(self, begin_statement: str) -> Iterator[Connection]:
-        with self.engine.connect() as connection:
-            connection.exec_driver_sql(begin_statement)
-            yield connection
+
+def _create_engine(path: Path, pool_size: int) -> Engine:
+    engine = create_engine(
+        URL.create("sqlite", database=str(path)),
+        connect_args={"isolation_level": None, "timeout": BUSY_TIMEOUT_SECONDS},
+        hide_parameters=True,
+        max_overflow=0,
+        pool_size=pool_size,
+        pool_timeout=BUSY_TIMEOUT_SECONDS,
+    )
+    event.listen(engine, "connect", _configure_connection)
+    return engine
 
 
 def _configure_connection(connection: sqlite3.Connection, _record: object) -> None:

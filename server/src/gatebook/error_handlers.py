@@ -5,6 +5,7 @@ import logging
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import DatabaseError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -26,6 +27,7 @@ def add_error_handlers(api: FastAPI) -> None:
     api.exception_handler(RequestValidationError)(_handle_validation_error)
     api.exception_handler(HTTPException)(_handle_http_exception)
     api.exception_handler(DatabaseError)(_handle_database_error)
+    api.exception_handler(PoolTimeoutError)(_handle_pool_timeout)
     api.exception_handler(StorageError)(_handle_storage_error)
     api.exception_handler(Exception)(_handle_unexpected_error)
 
@@ -85,6 +87,11 @@ async def _handle_http_exception(_request: Request, error: HTTPException) -> Res
 async def _handle_database_error(request: Request, error: DatabaseError) -> Response:
     logger.error("Database failure in %s %s: %s", request.method, request.url.path, error.orig)
     return _build_unavailable_response(f"The database is unavailable: {error.orig}")
+
+
+async def _handle_pool_timeout(request: Request, _error: PoolTimeoutError) -> Response:
+    logger.error("No database connection became free for %s %s", request.method, request.url.path)
+    return _build_unavailable_response("The database is unavailable: database is busy")
 
 
 async def _handle_storage_error(request: Request, error: StorageError) -> Response:

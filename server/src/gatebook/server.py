@@ -10,16 +10,11 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
-def run_server(app: ASGIApp, settings: Settings, host: str, port: int) -> None:
-    """Serve until SIGINT or SIGTERM, and then finish the requests in progress."""
-    # uvicorn raises the signal again after its shutdown. The default action of SIGTERM would then
-    # skip the caller's cleanup.
-    signal.signal(signal.SIGTERM, lambda _signal_number, _frame: sys.exit(0))
-    uvicorn.run(
+def create_server(app: ASGIApp, settings: Settings, host: str, port: int) -> uvicorn.Server:
+    config = uvicorn.Config(
         app,
         host=host,
         port=port,
-        workers=1,
         log_config=None,
         server_header=False,
         forwarded_allow_ips=settings.trusted_proxies,
@@ -28,3 +23,13 @@ def run_server(app: ASGIApp, settings: Settings, host: str, port: int) -> None:
         # Compression doubles the memory of a socket, and the events are small.
         ws_per_message_deflate=False,
     )
+    return uvicorn.Server(config)
+
+
+def run_server(app: ASGIApp, settings: Settings, host: str, port: int) -> None:
+    """Serve until SIGINT or SIGTERM, and then finish the requests in progress."""
+    # uvicorn raises the signal again after its shutdown. The default action of SIGTERM would then
+    # skip the caller's cleanup.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda _signal_number, _frame: sys.exit(0))
+    create_server(app, settings, host, port).run()

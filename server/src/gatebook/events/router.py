@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import suppress
+from typing import Any
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
@@ -64,7 +65,8 @@ async def _forward_messages(websocket: WebSocket, subscription: Subscription) ->
             task_group.create_task(_send_messages(websocket, subscription)),
             task_group.create_task(_wait_for_disconnect(websocket)),
         ]
-        await asyncio.wait([*tasks, subscription.close_code], return_when=asyncio.FIRST_COMPLETED)
+        futures: list[asyncio.Future[Any]] = [*tasks, subscription.close_code]
+        await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
         for task in tasks:
             task.cancel()
 

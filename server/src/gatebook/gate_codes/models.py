@@ -15,6 +15,8 @@ class GateCodeRow(Base):
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     code: Mapped[str]
     previous_code: Mapped[str | None]
+    # The code before `previous_code`, which replaces it when a cleared code is restored.
+    earlier_code: Mapped[str | None]
     version: Mapped[int]
     revision: Mapped[int]
     updated_at: Mapped[datetime]

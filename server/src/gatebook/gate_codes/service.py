@@ -14,6 +14,9 @@ from gatebook.properties.models import PropertyRow
 from gatebook.properties.queries import get_active_property
 from gatebook.stores.models import StoreRow
 
+# Plain columns load faster than mapped objects, and in less memory.
+_RESPONSE_COLUMNS = [getattr(GateCodeRow, name) for name in GateCode.model_fields]
+
 
 class VersionConflictError(ApiError):
     def __init__(self, row: GateCodeRow, base_version: int) -> None:
@@ -32,14 +35,14 @@ def list_gate_codes(database: Database, claims: Claims, since: int) -> GateCodeL
         store = get_authorized_store(session, claims)
         if since == store.revision:
             return GateCodeList(gate_codes=[], cursor=since)
-        rows = session.scalars(
-            select(GateCodeRow)
+        rows = session.execute(
+            select(*_RESPONSE_COLUMNS)
             .join(PropertyRow, PropertyRow.id == GateCodeRow.property_id)
             .where(GateCodeRow.store_id == store.id, GateCodeRow.revision > since)
             .where(~PropertyRow.deleted)
             .order_by(GateCodeRow.revision)
         )
-        gate_codes = [GateCode.model_validate(row) for row in rows]
+        gate_codes = [GateCode.model_validate(row._asdict()) for row in rows.all()]
         return GateCodeList(gate_codes=gate_codes, cursor=store.revision)
 
 
@@ -76,8 +79,10 @@ def _get_current_row(session: Session, store: StoreRow, property_id: UUID) -> Ga
 def _save_code(
     session: Session, store: StoreRow, row: GateCodeRow, code: str, user_id: UUID
 ) -> GateCode:
-    if row.code and row.code != code:
-        row.previous_code = row.code
+    history = (row.code, row.previous_code, row.earlier_code)
+    different_codes = (old_code for old_code in history if old_code and old_code != code)
+    row.previous_code = next(different_codes, None)
+    row.earlier_code = next(different_codes, None)
     row.code = code
     row.version += 1
     row.revision = store.increment_revision()

@@ -13,7 +13,7 @@ from gatebook.database import Base, Database
 
 database_path = context.config.attributes.get("database_path") or load_settings().database_path
 
-with closing(Database(database_path)) as database, database.engine.connect() as connection:
+with closing(Database(database_path)) as database, database.write_engine.connect() as connection:
     # A batch operation rebuilds its table, which enforced foreign keys would prevent.
     connection.exec_driver_sql("PRAGMA foreign_keys = OFF")
     connection.exec_driver_sql("BEGIN IMMEDIATE")

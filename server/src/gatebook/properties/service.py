@@ -20,6 +20,9 @@ from gatebook.stores.models import StoreRow
 
 MAX_PROPERTY_COUNT = 5000
 
+# Plain columns load faster than mapped objects, and in less memory.
+_RESPONSE_COLUMNS = [getattr(PropertyRow, name) for name in Property.model_fields]
+
 
 @dataclass(frozen=True)
 class CreateResult:
@@ -33,12 +36,12 @@ def list_properties(database: Database, claims: Claims, since: int) -> PropertyL
         store = get_authorized_store(session, claims)
         if since == store.revision:
             return PropertyList(properties=[], cursor=since)
-        rows = session.scalars(
-            select(PropertyRow)
+        rows = session.execute(
+            select(*_RESPONSE_COLUMNS)
             .where(PropertyRow.store_id == store.id, PropertyRow.revision > since)
             .order_by(PropertyRow.revision)
         )
-        properties = [Property.model_validate(row) for row in rows]
+        properties = [Property.model_validate(row._asdict()) for row in rows.all()]
         return PropertyList(properties=properties, cursor=store.revision)
 
 
