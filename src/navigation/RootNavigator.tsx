@@ -11,6 +11,9 @@ import {ConfirmationScreen} from '@/screens/ConfirmationScreen';
 import {GateCodeConflictScreen} from '@/screens/GateCodeConflictScreen';
 import {GateCodeEditorScreen} from '@/screens/GateCodeEditorScreen';
 import {PropertyDetailScreen} from '@/screens/PropertyDetailScreen';
+import {PropertyMapScreen} from '@/screens/PropertyMapScreen';
+import {PropertyEditorScreen} from '@/screens/PropertyEditorScreen';
+import {StoreSettingsScreen} from '@/screens/StoreSettingsScreen';
 import {VoiceSearchScreen} from '@/screens/VoiceSearchScreen';
 import {useServices} from '@/services/ServicesContext';
 import {useTheme} from '@/theme/ThemeContext';
@@ -45,6 +48,15 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="PropertyDetail"
               component={PropertyDetailScreen}
+            />
+            <Stack.Screen name="PropertyMap" component={PropertyMapScreen} />
+            <Stack.Screen
+              name="PropertyEditor"
+              component={PropertyEditorScreen}
+            />
+            <Stack.Screen
+              name="StoreSettings"
+              component={StoreSettingsScreen}
             />
             <Stack.Group
               screenOptions={{

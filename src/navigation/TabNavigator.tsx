@@ -10,6 +10,7 @@ import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon} from '@/components/Icon';
+import {useReopenAfterNavigation} from '@/hooks/useReopenAfterNavigation';
 import {GateCodesScreen} from '@/screens/GateCodesScreen';
 import {PropertyListScreen} from '@/screens/PropertyListScreen';
 import {SettingsScreen} from '@/screens/SettingsScreen';
@@ -40,6 +41,7 @@ function buildTabOptions(
 export function TabNavigator(): ReactElement {
   const {palette} = useTheme();
   const {bottom} = useSafeAreaInsets();
+  useReopenAfterNavigation();
 
   return (
     <Tab.Navigator

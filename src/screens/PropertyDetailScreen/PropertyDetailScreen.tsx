@@ -11,8 +11,10 @@ import {useProperty} from '@/hooks/useProperty';
 import {useRefreshControl} from '@/hooks/useRefreshControl';
 import type {StackScreenProps} from '@/navigation/routes';
 
+import {EditPropertyButton} from './components/EditPropertyButton';
 import {EditStatusBanner} from './components/EditStatusBanner';
 import {GateCodeCard} from './components/GateCodeCard';
+import {MapCard} from './components/MapCard';
 import {PropertyActions} from './components/PropertyActions';
 import {PropertyHeading} from './components/PropertyHeading';
 
@@ -29,11 +31,14 @@ export function PropertyDetailScreen({
   }
   return (
     <Screen>
-      <NavigationHeader />
+      <NavigationHeader
+        action={<EditPropertyButton propertyId={propertyId} />}
+      />
       <ScrollContent refreshControl={refreshControl}>
         <PropertyHeading property={property} />
         <GateCodeCard propertyId={propertyId} />
         <EditStatusBanner propertyId={propertyId} />
+        <MapCard property={property} />
         {property.notes !== '' && (
           <Section title="Notes">
             <AppText>{property.notes}</AppText>

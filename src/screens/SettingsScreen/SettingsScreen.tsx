@@ -3,11 +3,14 @@ import type {ReactElement} from 'react';
 
 import {sessionAtom} from '@/atoms/session';
 import {AppText} from '@/components/AppText';
+import {FormScrollContent} from '@/components/FormScrollContent';
 import {Screen} from '@/components/Screen';
-import {ScrollContent} from '@/components/ScrollContent';
 import {TabHeader} from '@/components/TabHeader';
 import {useServices} from '@/services/ServicesContext';
 
+import {NavigationAppSection} from './components/NavigationAppSection';
+import {OfflineMapsSection} from './components/OfflineMapsSection';
+import {ManagerSection} from './components/ManagerSection';
 import {SignOutRow} from './components/SignOutRow';
 import {ThemeSection} from './components/ThemeSection';
 
@@ -18,17 +21,20 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScrollContent className="gap-5">
+      <FormScrollContent className="gap-5">
         <TabHeader
           title="Settings"
           subtitle={[session?.storeName, roleName].filter(Boolean).join(' · ')}
         />
         <ThemeSection />
+        <NavigationAppSection />
+        <OfflineMapsSection />
+        <ManagerSection />
         <SignOutRow />
         <AppText variant="secondary" className="text-center">
           Gatebook {config.appVersion}
         </AppText>
-      </ScrollContent>
+      </FormScrollContent>
     </Screen>
   );
 }
