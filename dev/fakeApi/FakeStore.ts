@@ -24,6 +24,11 @@ interface Row<T> {
   revision: number;
 }
 
+interface GateCodeRow extends Row<GateCode> {
+  /** Every saved code, newest first. */
+  codeHistory: string[];
+}
+
 export type PropertySeed = Partial<Property> & {
   /** Saved as version 1. */
   gateCode?: string;
@@ -51,7 +56,7 @@ export class FakeStore {
 
   private revision = 0;
   private properties = new Map<string, Row<Property>>();
-  private gateCodes = new Map<string, Row<GateCode>>();
+  private gateCodes = new Map<string, GateCodeRow>();
 
   constructor({name, accessCode, managerCode, deliveryArea}: StoreSettings) {
     this.name = name;
@@ -123,20 +128,22 @@ export class FakeStore {
     fields: Partial<GateCode> = {},
   ): GateCode {
     const current = this.getGateCode(propertyId);
-    const isCodeReplaced = current?.code && current.code !== code;
+    const codeHistory = this.gateCodes.get(propertyId)?.codeHistory ?? [];
     const gateCode: GateCode = {
       propertyId,
       code,
-      previousCode: isCodeReplaced
-        ? current.code
-        : (current?.previousCode ?? null),
+      previousCode: codeHistory.find(old => old !== '' && old !== code) ?? null,
       version: (current?.version ?? 0) + 1,
       updatedAt: new Date().toISOString(),
       updatedBy: OTHER_USER_ID,
       ...fields,
     };
     this.revision += 1;
-    this.gateCodes.set(propertyId, {record: gateCode, revision: this.revision});
+    this.gateCodes.set(propertyId, {
+      record: gateCode,
+      revision: this.revision,
+      codeHistory: [code, ...codeHistory],
+    });
     this.broadcastEvent({type: 'gatecode.updated', gateCode});
     return gateCode;
   }
