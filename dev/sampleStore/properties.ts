@@ -391,3 +391,11 @@ export const SAMPLE_PROPERTIES: SampleProperty[] = [
     sitePlan: 'motorCourt',
   },
 ];
+
+export function getSampleProperty(name: string): SampleProperty {
+  const property = SAMPLE_PROPERTIES.find(sample => sample.name === name);
+  if (property === undefined) {
+    throw new Error(`No sample property is named "${name}"`);
+  }
+  return property;
+}

@@ -1,0 +1,52 @@
+import {expect} from '@playwright/test';
+
+import {test} from './support/fixtures';
+import {SAMPLE_COURT} from './support/samples';
+
+const LIGHT_THEME_TEXT_COLOR = 'rgb(20, 22, 27)';
+const DARK_THEME_TEXT_COLOR = 'rgb(242, 244, 248)';
+
+test('acceptance 9: Navigate opens the chosen app routed to the property', async ({
+  phone,
+  store,
+  manager,
+}) => {
+  await manager.addProperty(SAMPLE_COURT);
+  await phone.unlock(store);
+  await phone.openTab('Settings');
+  await phone.getRadio('Waze').click();
+  await phone.openTab('Properties');
+  await phone.openProperty('Sample Court');
+
+  await phone.getButton('Navigate').click();
+
+  await expect
+    .poll(() => phone.getOpenedUrls())
+    .toEqual(['waze://?ll=33.1421,-96.61975&navigate=yes']);
+});
+
+test('acceptance 10: the dark theme stays after a restart', async ({
+  phone,
+  store,
+}) => {
+  await phone.unlock(store);
+  await phone.openTab('Settings');
+  await expect(phone.getHeading('Settings')).toHaveCSS(
+    'color',
+    LIGHT_THEME_TEXT_COLOR,
+  );
+
+  await phone.getRadio('Dark').click();
+  await expect(phone.getHeading('Settings')).toHaveCSS(
+    'color',
+    DARK_THEME_TEXT_COLOR,
+  );
+  await phone.restartApp();
+
+  await expect(phone.getHeading('Properties')).toHaveCSS(
+    'color',
+    DARK_THEME_TEXT_COLOR,
+  );
+  await phone.openTab('Settings');
+  await expect(phone.getRadio('Dark')).toBeChecked();
+});
