@@ -46,9 +46,7 @@ function isValidPosition({latitude, longitude}: Position): boolean {
 
 /** Returns one spelling for each house number ("012 a" gives "12A"), or null if `text` is not one. */
 function formatHouseNumber(text: string): string | null {
-  const numberText = text
-    .replace(/^0+(?=\d)|\.0+$/g, '')
-    .replace(/ (?=[a-z]$)/i, '');
+  const numberText = text.replace(/^0+(?=\d)/, '').replace(/ (?=[a-z]$)/i, '');
   if (/^\d+$/.test(numberText)) {
     return numberText;
   }

@@ -26,12 +26,29 @@ export function getColumnName(field: Field): string {
   return String(HEADERS[field][0]).toUpperCase();
 }
 
+function cleanText(value: unknown): string {
+  return String(value ?? '')
+    .normalize()
+    .replace(/’/g, "'")
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
+}
+
+/** Undoes a spreadsheet's formatting of an integer: "1,250", "1.250", "1 250" and "1250.0". */
+function removeNumberFormat(text: string): string {
+  return text
+    .replace(/^(\d{1,3})[,. ](\d{3})(?!\d)/, '$1$2')
+    .replace(/^(\d+)[.,]0+$/, '$1');
+}
+
 export function createRow(getValue: (field: Field) => unknown): AddressRow {
-  const row: Partial<AddressRow> = {};
-  for (const field of FIELDS) {
-    row[field] = String(getValue(field) ?? '')
-      .replace(/\s+/g, ' ')
-      .trim();
-  }
-  return row as AddressRow;
+  return {
+    longitude: cleanText(getValue('longitude')),
+    latitude: cleanText(getValue('latitude')),
+    number: removeNumberFormat(cleanText(getValue('number'))),
+    street: cleanText(getValue('street')),
+    unit: cleanText(getValue('unit')),
+    city: cleanText(getValue('city')),
+    postcode: removeNumberFormat(cleanText(getValue('postcode'))),
+  };
 }

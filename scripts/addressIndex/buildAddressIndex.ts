@@ -1,6 +1,6 @@
 import {ADDRESS_INDEX_FORMAT_VERSION} from '@/search/lookUpAddress';
-import {formatStreetKey} from '@/search/normalizeAddress';
 import {getStreetNameKey, parseStreet} from '@/search/parseAddress';
+import {splitWords} from '@/search/tokenize';
 import type {
   AddressIndexData,
   AddressIndexStreet,
@@ -29,19 +29,32 @@ export interface BuildResult {
   skippedRowCounts: Map<SkipReason, number>;
 }
 
+function sortValuesByKey<V>(map: Map<string, V>): V[] {
+  return [...map]
+    .sort(([first], [second]) => compareText(first, second))
+    .map(([, value]) => value);
+}
+
+function getGroupKey({street, city, postcode}: StreetGroup): string {
+  const {preDirectional, nameWords, suffix, postDirectional} =
+    parseStreet(street);
+  return [
+    nameWords.join(''),
+    suffix,
+    preDirectional,
+    postDirectional,
+    splitWords(city),
+    postcode,
+  ].join('\n');
+}
+
 /** Merges the groups whose street and city differ in spelling only, and sorts them. */
 function mergeSpellings(
   groupsBySpelling: Map<string, StreetGroup>,
 ): StreetGroup[] {
   const groupsByKey = new Map<string, StreetGroup>();
-  for (const [, group] of [...groupsBySpelling].sort(([first], [second]) =>
-    compareText(first, second),
-  )) {
-    const key = [
-      formatStreetKey(parseStreet(group.street)),
-      group.city.toLowerCase(),
-      group.postcode,
-    ].join('\n');
+  for (const group of sortValuesByKey(groupsBySpelling)) {
+    const key = getGroupKey(group);
     const earlierGroup = groupsByKey.get(key);
     groupsByKey.set(
       key,
@@ -50,7 +63,7 @@ function mergeSpellings(
         : group,
     );
   }
-  return [...groupsByKey.values()];
+  return sortValuesByKey(groupsByKey);
 }
 
 function createIndexStreet({

@@ -46,7 +46,7 @@ async function runBuild(
     );
   } catch (error) {
     command.error(
-      `error: ${inputPath}: ${(error as Error).message}\n${options.output} was not changed.`,
+      `error: ${inputPath}: ${(error as Error).message} (${options.output} was not changed)`,
     );
   }
 }

@@ -11,7 +11,14 @@ import {
 } from './addressRows';
 import {readTextChunks} from './readText';
 
-const REQUIRED_FIELDS: Field[] = ['longitude', 'latitude', 'number', 'street'];
+const REQUIRED_FIELDS: Field[] = [
+  'longitude',
+  'latitude',
+  'number',
+  'street',
+  'city',
+  'postcode',
+];
 
 function findColumnIndexes(headers: string[]): Map<Field, number> {
   const columnIndexes = new Map<Field, number>();

@@ -1,19 +1,34 @@
 import type {TermMatch} from './lexicon';
+import {isNumeral} from './numbers';
 import type {PropertyName} from './parseName';
 import type {Span} from './types';
 
 /** A span of the transcript and the span of the name that it matches. */
-export interface NameAlignment {
+export interface WordPair {
   spoken: Span;
   name: Span;
   isExact: boolean;
+}
+
+export interface NameAlignment {
+  /** In spoken order. */
+  pairs: WordPair[];
+  /** The pairs that hold a required word of the name. */
+  requiredPairs: WordPair[];
+  /** The transcript's words from the first required pair to the last. */
+  spokenSpan: Span;
+  isComplete: boolean;
+  hasDistinctiveWord: boolean;
+  omitsLabel: boolean;
+  /** "Meridian Park" is not "Park Meridian", but "Hotel Maxwell" is "Maxwell Hotel". */
+  isInOrder: boolean;
 }
 
 export function containsIndex({start, end}: Span, index: number): boolean {
   return index >= start && index < end;
 }
 
-function overlaps(first: Span, second: Span): boolean {
+function isOverlapping(first: Span, second: Span): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
@@ -26,26 +41,57 @@ export function sortMatches(matches: readonly TermMatch[]): TermMatch[] {
   );
 }
 
-/** Pairs spoken words with words of the name, each at most once, in spoken order. */
-export function alignName(
+function pairWords(
   name: PropertyName,
   sortedMatches: readonly TermMatch[],
-): NameAlignment[] {
-  const alignments: NameAlignment[] = [];
+): WordPair[] {
+  const pairs: WordPair[] = [];
   for (const match of sortedMatches) {
     const phrase = name.phrases.find(
       candidate =>
         candidate.text === match.term &&
-        !alignments.some(
-          other =>
-            overlaps(other.name, candidate) || overlaps(other.spoken, match),
+        !pairs.some(
+          pair =>
+            isOverlapping(pair.name, candidate) ||
+            isOverlapping(pair.spoken, match),
         ),
     );
     if (phrase) {
-      alignments.push({spoken: match, name: phrase, isExact: match.isExact});
+      pairs.push({spoken: match, name: phrase, isExact: match.isExact});
     }
   }
-  return alignments.sort(
+  return pairs.sort(
     (first, second) => first.spoken.start - second.spoken.start,
   );
+}
+
+/** Pairs spoken words with the words of a name, each at most once. */
+export function alignName(
+  name: PropertyName,
+  sortedMatches: readonly TermMatch[],
+): NameAlignment {
+  const pairs = pairWords(name, sortedMatches);
+  const isSpoken = (index: number): boolean =>
+    pairs.some(pair => containsIndex(pair.name, index));
+  const requiredPairs = pairs.filter(pair =>
+    name.requiredIndexes.some(index => containsIndex(pair.name, index)),
+  );
+  // As in "Motel 6" and "Home2 Suites", where neither word is distinctive alone.
+  const hasBrandNumber = isNumeral(name.words[1]) && isSpoken(0) && isSpoken(1);
+  return {
+    pairs,
+    requiredPairs,
+    spokenSpan: {
+      start: requiredPairs[0]?.spoken.start ?? 0,
+      end: requiredPairs.at(-1)?.spoken.end ?? 0,
+    },
+    isComplete: name.requiredIndexes.every(isSpoken),
+    hasDistinctiveWord:
+      name.distinctiveIndexes.some(isSpoken) || hasBrandNumber,
+    omitsLabel: !name.labelIndexes.every(isSpoken),
+    isInOrder: requiredPairs.every(
+      (pair, index) =>
+        pair.name.start >= (requiredPairs[index - 1]?.name.start ?? 0),
+    ),
+  };
 }

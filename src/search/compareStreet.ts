@@ -1,16 +1,24 @@
-import {isNumber, isNumeral, isOrdinal} from './numbers';
-import {isStopWord} from './stopWords';
+import {isNumberPart, isNumeral, readDigits} from './numbers';
+import {isStopWordAt} from './stopWords';
 import type {StreetMention} from './streetMentions';
-import {isSuffix, isUnitDesignator} from './vocabulary';
+import {INEXACT_WEIGHT} from './thresholds';
+import {isDirectional, isSuffix, isUnitDesignator} from './vocabulary';
 import type {IndexedProperty} from './voiceIndex';
 
-/** The weight of a word that matches by sound or spelling only. */
-export const INEXACT_WEIGHT = 0.85;
+const POSTCODE_LENGTH = 5;
 
 export interface StreetComparison {
   matchedWeight: number;
   spokenWeight: number;
   isContradicted: boolean;
+}
+
+function isPostcodeAt(words: readonly string[], start: number): boolean {
+  let end = start;
+  while (isNumberPart(words, end)) {
+    end += 1;
+  }
+  return readDigits(words.slice(start, end)).length >= POSTCODE_LENGTH;
 }
 
 /** True if the words after the mention make it a longer name, as "Oak Hill Rd" does for "Oak". */
@@ -19,21 +27,23 @@ function continuesStreetName(
   mention: StreetMention,
   {cityWords, name}: IndexedProperty<unknown>,
 ): boolean {
-  const nextWord = words[mention.end];
-  if (nextWord === undefined || nextWord === cityWords[0]) {
+  const {end, nameKey, suffix, postDirectional} = mention;
+  const nextWord = words[end];
+  if (
+    nextWord === undefined ||
+    nextWord === cityWords[0] ||
+    postDirectional !== ''
+  ) {
     return false;
   }
-  if (mention.suffix !== '' || mention.postDirectional !== '') {
-    return (
-      isSuffix(nextWord) &&
-      nextWord !== name.words[0] &&
-      mention.postDirectional === ''
-    );
+  // "North St" can also be the start of "North St James Ct".
+  if (suffix !== '' && !isDirectional(nameKey)) {
+    return isSuffix(nextWord) && nextWord !== name.words[0];
   }
-  if (isNumber(nextWord)) {
-    return isNumeral(mention.nameKey.slice(-1)) || isOrdinal(nextWord);
-  }
-  return !isStopWord(nextWord) && !isUnitDesignator(nextWord);
+  const continuesNumber =
+    isNumeral(nameKey.slice(-1)) && isNumberPart(words, end);
+  const isOtherWord = !isStopWordAt(words, end) && !isUnitDesignator(nextWord);
+  return (continuesNumber || isOtherWord) && !isPostcodeAt(words, end);
 }
 
 /** Compares the spoken parts of a street with a property's. An omitted part is not counted. */

@@ -15,23 +15,30 @@ function getSpokenStreetName({street}: SearchableProperty): string {
         .replace(/^drive /, 'doctor ');
 }
 
-/**
- * Returns the phrases that the recognizer should favor. Street names come
- * first, the most used at the top, because each serves several properties.
- */
+/** Returns the distinct street names, the most used first. Numbered streets need no hint. */
+function rankStreetNames(properties: readonly SearchableProperty[]): string[] {
+  const propertyCounts = new Map<string, number>();
+  for (const streetName of properties
+    .map(getSpokenStreetName)
+    .filter(Boolean)) {
+    propertyCounts.set(streetName, (propertyCounts.get(streetName) ?? 0) + 1);
+  }
+  return [...propertyCounts]
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .map(([streetName]) => streetName);
+}
+
+/** Returns the phrases that the recognizer should favor. Streets and names share the limit equally. */
 export function getContextualStrings(
   properties: readonly SearchableProperty[],
 ): string[] {
-  const propertyCounts = new Map<string, number>();
-  for (const streetName of properties.map(getSpokenStreetName)) {
-    propertyCounts.set(streetName, (propertyCounts.get(streetName) ?? 0) + 1);
-  }
-  const streetNames = [...propertyCounts]
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
-    .map(([streetName]) => streetName);
-  const phrases = new Set([
-    ...streetNames,
-    ...properties.map(({name}) => name),
-  ]);
-  return [...phrases].filter(Boolean).slice(0, MAX_STRING_COUNT);
+  const names = [...new Set(properties.map(({name}) => name))];
+  const streetCount = Math.max(
+    MAX_STRING_COUNT / 2,
+    MAX_STRING_COUNT - names.length,
+  );
+  return [...rankStreetNames(properties).slice(0, streetCount), ...names].slice(
+    0,
+    MAX_STRING_COUNT,
+  );
 }

@@ -1,7 +1,12 @@
-import {isNumber, isNumberPart, isOrdinal, readDigits} from './numbers';
-import {HESITATIONS} from './stopWords';
+import {
+  isNumber,
+  isNumberPart,
+  isNumeral,
+  isOrdinal,
+  readDigits,
+} from './numbers';
 import type {Span} from './types';
-import {isUnitDesignator, parseWordSet} from './vocabulary';
+import {isDirectional, isUnitDesignator, parseWordSet} from './vocabulary';
 
 const MAX_RANGE_WIDTH = 100;
 
@@ -42,9 +47,7 @@ function getStartIndexes(words: readonly string[], runStart: number): number[] {
   const previousWord = words[runStart - 1];
   if (isPreposition(words[runStart])) {
     const canBeDigit =
-      previousWord === undefined ||
-      HESITATIONS.has(previousWord) ||
-      WORDS_BEFORE_NUMBER.has(previousWord);
+      previousWord === undefined || WORDS_BEFORE_NUMBER.has(previousWord);
     return canBeDigit ? [runStart, runStart + 1] : [runStart + 1];
   }
   if (isUnitDesignator(previousWord) && previousWord !== 'number') {
@@ -53,26 +56,43 @@ function getStartIndexes(words: readonly string[], runStart: number): number[] {
   return [runStart];
 }
 
+function canBeInHouseNumber(words: readonly string[], index: number): boolean {
+  // A recognizer that hears a digit before a long numeral writes it into the numeral.
+  const precedesWholeNumber =
+    isPreposition(words[index]) && /^\d{3}/.test(words[index + 1] ?? '');
+  return (
+    isNumberPart(words, index) &&
+    !isOrdinal(words[index]) &&
+    !precedesWholeNumber
+  );
+}
+
 /** Reads the house numbers that can end at index `end` (exclusive). */
 export function readHouseNumbers(
   words: readonly string[],
   end: number,
 ): SpokenHouseNumber[] {
   let runStart = end;
-  while (isNumberPart(words, runStart - 1) && !isOrdinal(words[runStart - 1])) {
+  while (canBeInHouseNumber(words, runStart - 1)) {
     runStart -= 1;
   }
-  if (runStart === end || words[end - 1] === 'and') {
+  // In "north one twenty fifth street" the whole number names the street.
+  const isStreetNumber =
+    isDirectional(words[runStart - 1]) && isNumber(words[end]);
+  // "Three hundred fifth street" is 300 5th St, not 3 105th St.
+  const isMultiplied =
+    end - runStart === 1 &&
+    words[end] === 'hundred' &&
+    !isNumeral(words[runStart]);
+  if (
+    runStart === end ||
+    words[end - 1] === 'and' ||
+    isStreetNumber ||
+    isMultiplied
+  ) {
     return [];
   }
   return getStartIndexes(words, runStart)
-    .filter(start => start < end)
-    .filter(
-      start =>
-        end - start > 1 ||
-        isNumber(words[start]) ||
-        !isPreposition(words[start]),
-    )
     .map(start => ({
       start,
       end,

@@ -5,6 +5,7 @@ import type {Span} from './types';
 /** The street names and name words of a store, indexed for exact and inexact lookup. */
 export interface Lexicon {
   terms: Set<string>;
+  inexactTerms: Set<string>;
   termsByPhoneticKey: Map<string, string[]>;
   termsByPrefix: Map<string, string[]>;
 }
@@ -33,6 +34,7 @@ export function appendValue<V>(
 export function createLexicon(): Lexicon {
   return {
     terms: new Set(),
+    inexactTerms: new Set(),
     termsByPhoneticKey: new Map(),
     termsByPrefix: new Map(),
   };
@@ -43,7 +45,8 @@ export function addTerm(
   term: string,
   allowsInexactMatch: boolean,
 ): void {
-  if (allowsInexactMatch && !lexicon.terms.has(term)) {
+  if (allowsInexactMatch && !lexicon.inexactTerms.has(term)) {
+    lexicon.inexactTerms.add(term);
     appendValue(lexicon.termsByPhoneticKey, getPhoneticKey(term), term);
     appendValue(lexicon.termsByPrefix, term.slice(0, PREFIX_LENGTH), term);
   }

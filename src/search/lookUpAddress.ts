@@ -56,6 +56,22 @@ function isSameHouseNumber(houseNumber: string, query: Address): boolean {
   );
 }
 
+/** Parses the typed text; if it names no street, without a trailing city, as in "9 Elm St Springfield IL". */
+function parseQuery(data: AddressIndexData, text: string): Address {
+  const address = parseAddress(text);
+  if (findStreets(data, address).length > 0) {
+    return address;
+  }
+  const lowerCaseText = text.toLowerCase();
+  const cities = new Set(data.streets.map(({city}) => city.toLowerCase()));
+  const cityStart = Math.max(
+    ...[...cities]
+      .filter(Boolean)
+      .map(city => lowerCaseText.lastIndexOf(` ${city}`)),
+  );
+  return cityStart > 0 ? parseAddress(text.slice(0, cityStart)) : address;
+}
+
 /** Finds a typed street address in the index. No part is matched inexactly. */
 export function lookUpAddress(
   data: AddressIndexData,
@@ -66,7 +82,7 @@ export function lookUpAddress(
       `Address index formatVersion must be ${ADDRESS_INDEX_FORMAT_VERSION}, got ${data.formatVersion}`,
     );
   }
-  const query = parseAddress(street);
+  const query = parseQuery(data, street);
   return findStreets(data, query).flatMap(entry =>
     entry.houseNumbers.flatMap((houseNumber, index) => {
       const lat = entry.latitudes[index];

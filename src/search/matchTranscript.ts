@@ -54,7 +54,7 @@ export function matchTranscript<T>(
 ): MatchResult<T> {
   return transcript.length > MAX_TRANSCRIPT_LENGTH
     ? {kind: 'none'}
-    : selectResult(scoreTranscript(index, tokenize(transcript)));
+    : selectResult(scoreTranscript(index, transcript));
 }
 
 function getProperties<T>(result: MatchResult<T>): T[] {

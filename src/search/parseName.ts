@@ -9,6 +9,12 @@ export const TYPE_WORDS = parseWordSet(`
   apartment building complex condominium cooperative homes hotel inn motel
   suite townhomes`);
 
+/** Words too common, in names and in conversation, to identify a property alone. */
+const GENERIC_WORDS = parseWordSet(`
+  airport back city club corner door downtown estates flats front garden green
+  hall hill hills home house housing lake living lodge lofts new office old park
+  residence residences senior station store tower towers town view village`);
+
 export interface PropertyName {
   words: string[];
   /** Each word, and each pair of adjacent words joined. */
@@ -17,53 +23,73 @@ export interface PropertyName {
   requiredIndexes: number[];
   /** Indexes of the words that identify the property when only part of its name is spoken. */
   distinctiveIndexes: number[];
+  /** Indexes of numbers, letters and directionals, as in "Parkway 2" and "Building D". */
+  labelIndexes: number[];
 }
 
 function findIndexes(
   words: readonly string[],
   predicate: (word: string) => boolean,
 ): number[] {
-  return words.flatMap((word, index) => (predicate(word) ? [index] : []));
+  return [...words.keys()].filter(index => predicate(words[index] ?? ''));
 }
 
-function listNamePhrases(words: readonly string[]): Phrase[] {
-  return words.flatMap((word, start) => {
-    const nextWord = words[start + 1];
-    const spans =
-      nextWord === undefined ? [[word]] : [[word], [word, nextWord]];
-    return spans.map(spanWords => ({
-      start,
-      end: start + spanWords.length,
-      text: spanWords.join(''),
-      allowsInexactMatch:
-        allowsInexactMatch(spanWords) &&
-        spanWords.every(
-          part =>
-            !TYPE_WORDS.has(part) && !CONNECTORS.has(part) && part.length > 1,
-        ),
-    }));
-  });
+function isRequired(word: string): boolean {
+  return !TYPE_WORDS.has(word) && !CONNECTORS.has(word);
+}
+
+function isLabel(word: string): boolean {
+  return word.length === 1 || isNumeral(word);
+}
+
+function isDistinctive(word: string): boolean {
+  return (
+    isRequired(word) &&
+    !isLabel(word) &&
+    !isStopWord(word) &&
+    !isDirectional(word) &&
+    !isSuffix(word) &&
+    !GENERIC_WORDS.has(word)
+  );
+}
+
+function createPhrase(words: readonly string[], start: number): Phrase {
+  return {
+    start,
+    end: start + words.length,
+    text: words.join(''),
+    allowsInexactMatch:
+      words.every(word => isRequired(word) && !isLabel(word)) &&
+      allowsInexactMatch(words),
+  };
 }
 
 export function parseName(
   name: string,
   cityWords: readonly string[],
 ): PropertyName {
-  const words = replaceNumberWords(tokenize(name));
-  const isRequired = (word: string): boolean =>
-    !TYPE_WORDS.has(word) && !CONNECTORS.has(word);
-  const isDistinctive = (word: string): boolean =>
-    isRequired(word) &&
-    word.length > 1 &&
-    !isStopWord(word) &&
-    !isNumeral(word) &&
-    !isDirectional(word) &&
-    !isSuffix(word) &&
-    !cityWords.includes(word);
+  const words = replaceNumberWords(tokenize(name.replace(/ I$/, ' 1')));
+  const requiredIndexes = findIndexes(words, isRequired);
+  // "Motel 6" and "Hotel Five" are not named by their number alone.
+  const isTypeAndNumber = TYPE_WORDS.has(words[0] ?? '') && isNumeral(words[1]);
   return {
     words,
-    phrases: listNamePhrases(words),
-    requiredIndexes: findIndexes(words, isRequired),
-    distinctiveIndexes: findIndexes(words, isDistinctive),
+    phrases: [
+      ...words.map((word, start) => createPhrase([word], start)),
+      ...words
+        .slice(1)
+        .map((_, start) => createPhrase(words.slice(start, start + 2), start)),
+    ],
+    requiredIndexes: isTypeAndNumber
+      ? [0, ...requiredIndexes]
+      : requiredIndexes,
+    distinctiveIndexes: findIndexes(
+      words,
+      word => isDistinctive(word) && !cityWords.includes(word),
+    ),
+    labelIndexes: findIndexes(
+      words,
+      word => isLabel(word) || isDirectional(word),
+    ),
   };
 }

@@ -1,17 +1,21 @@
 import {
+  formatOrdinal,
   isNumber,
   isNumberPart,
+  isNumeral,
   isOrdinal,
+  ORDINALS,
+  readDigits,
   readNumeral,
   replaceNumberWords,
 } from './numbers';
 import {isStopWord} from './stopWords';
 import type {Span} from './types';
-import {isDirectional, isSuffix} from './vocabulary';
+import {isDirectional, isSuffix, isUnitDesignator} from './vocabulary';
 
-const MAX_PHRASE_WORD_COUNT = 4;
-/** "Twelve thousand three hundred and forty five" has seven words. */
-const MAX_NUMBER_WORD_COUNT = 7;
+/** "One hundred and twenty fifth" has five words. */
+const MAX_PHRASE_WORD_COUNT = 5;
+const MAX_INEXACT_WORD_COUNT = 3;
 const MIN_INEXACT_LENGTH = 3;
 
 /** Consecutive words joined without spaces, so that "green wood" equals "Greenwood". */
@@ -20,51 +24,99 @@ export interface Phrase extends Span {
   allowsInexactMatch: boolean;
 }
 
-/** Numbers, directionals, suffixes and letters must match exactly. */
-export function allowsInexactMatch(words: readonly string[]): boolean {
+/**
+ * Numbers, directionals, suffixes and letters must match exactly. A suffix or
+ * stop word that precedes a suffix is a name, as in "glen road" and "right street".
+ */
+export function allowsInexactMatch(
+  words: readonly string[],
+  nextWord?: string,
+): boolean {
   const lastWord = words.at(-1) ?? '';
   return (
-    !isDirectional(words[0]) &&
-    !isDirectional(lastWord) &&
-    !isSuffix(lastWord) &&
+    words.length <= MAX_INEXACT_WORD_COUNT &&
+    !words.some(word => isNumber(word) || isDirectional(word)) &&
     (lastWord.length > 1 || lastWord === 'a') &&
-    !words.some(isNumber) &&
-    !words.every(isStopWord) &&
+    (isSuffix(nextWord) || !(isSuffix(lastWord) || words.every(isStopWord))) &&
     words.join('').length >= MIN_INEXACT_LENGTH
   );
+}
+
+/** True for "twenty fifth" and "one oh fifth", but not for "one fifth" or "one 12th". */
+function isOneNumber(words: readonly string[]): boolean {
+  const lastWord = words.at(-1) ?? '';
+  const leadingWords = words.slice(0, -1);
+  if (leadingWords.length === 0 || !isOrdinal(lastWord)) {
+    return !leadingWords.some(isOrdinal);
+  }
+  const isDigitOrdinal = (ORDINALS.get(lastWord) ?? Infinity) < 10;
+  return (
+    !isNumeral(lastWord) &&
+    !leadingWords.some(isOrdinal) &&
+    (!isDigitOrdinal || readDigits(leadingWords).endsWith('0'))
+  );
+}
+
+/** True if a suffix ends the street at `end`, so that "six avenue" can only mean 6th Ave. */
+function precedesFinalSuffix(words: readonly string[], end: number): boolean {
+  const followingWord = words[end + 1];
+  return (
+    isSuffix(words[end]) &&
+    (followingWord === undefined ||
+      isDirectional(followingWord) ||
+      isUnitDesignator(followingWord))
+  );
+}
+
+function readNumberTexts(
+  words: readonly string[],
+  {start, end}: Span,
+): string[] {
+  const numberWords = words.slice(start, end);
+  if (!isOneNumber(numberWords)) {
+    return [];
+  }
+  const numeral = readNumeral(numberWords);
+  const isPlainCardinal =
+    !isOrdinal(numeral) &&
+    (numberWords.length === 1 ||
+      (numeral.length === 2 && numberWords[0]?.endsWith('ty')));
+  return isPlainCardinal && precedesFinalSuffix(words, end)
+    ? [numeral, formatOrdinal(numeral)]
+    : [numeral];
+}
+
+function listSpanPhrases(
+  words: readonly string[],
+  {start, end}: Span,
+): Phrase[] {
+  const spanWords = words.slice(start, end);
+  if (!spanWords.some(isNumber)) {
+    return [
+      {
+        start,
+        end,
+        text: spanWords.join(''),
+        allowsInexactMatch: allowsInexactMatch(spanWords, words[end]),
+      },
+    ];
+  }
+  const isAllNumberParts = spanWords.every((_, index) =>
+    isNumberPart(spanWords, index),
+  );
+  const texts = isAllNumberParts
+    ? readNumberTexts(words, {start, end})
+    : [replaceNumberWords(spanWords).join('')];
+  return texts.map(text => ({start, end, text, allowsInexactMatch: false}));
 }
 
 /** Lists every span of a transcript that can be a street name or a word of a property name. */
 export function listPhrases(words: readonly string[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (let start = 0; start < words.length; start += 1) {
-    let isOneNumber = true;
-    let numberWordCount = 0;
-    for (let end = start + 1; end <= words.length; end += 1) {
-      const isPart = isNumberPart(words, end - 1);
-      isOneNumber &&=
-        isPart && (end === start + 1 || !isOrdinal(words[end - 2]));
-      numberWordCount += Number(isPart);
-      if (
-        end - start >
-        (isOneNumber ? MAX_NUMBER_WORD_COUNT : MAX_PHRASE_WORD_COUNT)
-      ) {
-        break;
-      }
-      const spanWords = words.slice(start, end);
-      const text =
-        isOneNumber && spanWords.some(isNumber) && words[start] !== 'and'
-          ? readNumeral(spanWords)
-          : (numberWordCount > 0
-              ? replaceNumberWords(spanWords)
-              : spanWords
-            ).join('');
-      phrases.push({
-        start,
-        end,
-        text,
-        allowsInexactMatch: allowsInexactMatch(spanWords),
-      });
+    const lastEnd = Math.min(start + MAX_PHRASE_WORD_COUNT, words.length);
+    for (let end = start + 1; end <= lastEnd; end += 1) {
+      phrases.push(...listSpanPhrases(words, {start, end}));
     }
   }
   return phrases;

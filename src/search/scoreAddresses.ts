@@ -1,26 +1,39 @@
+import {distance} from 'fastest-levenshtein';
+
 import {compareStreet} from './compareStreet';
 import {readHouseNumbers} from './houseNumbers';
 import {isNumberPart, isOrdinal} from './numbers';
-import {isStopWord} from './stopWords';
+import {CORRECTION_WORDS, isStopWord} from './stopWords';
 import type {StreetMention} from './streetMentions';
 import {HOUSE_NUMBER_WEIGHT, toCandidateScore} from './thresholds';
 import type {PropertyScore} from './types';
 import type {IndexedProperty, VoiceIndex} from './voiceIndex';
 
-function matchesHouseNumber(
+/** Ranks a house number with one misheard digit above the rest of its street. */
+const NEAR_HOUSE_NUMBER_WEIGHT = 0.5;
+/** A directional, a name and a suffix. */
+const STREET_WORD_COUNT = 3;
+
+function getHouseNumberWeight(
   mention: StreetMention,
   entry: IndexedProperty<unknown>,
-): boolean {
-  return (
-    mention.houseNumbers.some(({digits}) =>
-      entry.houseNumbers.includes(digits),
-    ) &&
-    (mention.houseLetter === '' ||
-      mention.houseLetter === entry.address.houseLetter)
+): number {
+  const isLetterMatch =
+    mention.houseLetter === '' ||
+    mention.houseLetter === entry.address.houseLetter;
+  if (
+    isLetterMatch &&
+    mention.houseNumbers.some(({digits}) => entry.houseNumbers.includes(digits))
+  ) {
+    return HOUSE_NUMBER_WEIGHT;
+  }
+  const isNear = mention.houseNumbers.some(
+    ({digits}) => distance(digits, entry.address.houseNumber) <= 1,
   );
+  return isNear ? NEAR_HOUSE_NUMBER_WEIGHT : 0;
 }
 
-/** True if the house number is also the start of a street name: "twenty fifth" as 20 5th and 25th. */
+/** True if the house number can be the start of a street name: "twenty fifth" as 20 5th and as 25th. */
 function isInsideStreetName(
   mention: StreetMention,
   mentions: readonly StreetMention[],
@@ -37,15 +50,18 @@ function scoreMention<T>(
   words: readonly string[],
   mention: StreetMention,
   entry: IndexedProperty<T>,
-  isAmbiguous: boolean,
+  isUncertain: boolean,
 ): PropertyScore<T> {
   const street = compareStreet(words, mention, entry);
-  const isHouseMatch = matchesHouseNumber(mention, entry);
-  const overlap =
-    (street.matchedWeight + (isHouseMatch ? HOUSE_NUMBER_WEIGHT : 0)) /
-    (street.spokenWeight +
-      (mention.houseNumbers.length > 0 ? HOUSE_NUMBER_WEIGHT : 0));
-  const isAddressMatch = isHouseMatch && !street.isContradicted && !isAmbiguous;
+  const houseNumberWeight = getHouseNumberWeight(mention, entry);
+  const spokenWeight =
+    street.spokenWeight +
+    (mention.houseNumbers.length > 0 ? HOUSE_NUMBER_WEIGHT : 0);
+  const overlap = (street.matchedWeight + houseNumberWeight) / spokenWeight;
+  const isAddressMatch =
+    houseNumberWeight === HOUSE_NUMBER_WEIGHT &&
+    !street.isContradicted &&
+    !isUncertain;
   return {
     property: entry.property,
     score: isAddressMatch ? overlap : toCandidateScore(overlap),
@@ -60,12 +76,34 @@ export function scoreStreets<T>(
   mentions: readonly StreetMention[],
 ): PropertyScore<T>[] {
   return mentions.flatMap(mention => {
-    const isAmbiguous = isInsideStreetName(mention, mentions);
+    const isCorrected = words
+      .slice(mention.end)
+      .some(word => CORRECTION_WORDS.has(word));
+    const isUncertain = isCorrected || isInsideStreetName(mention, mentions);
     const entries = index.entriesByStreetName.get(mention.nameKey) ?? [];
     return entries.map(entry =>
-      scoreMention(words, mention, entry, isAmbiguous),
+      scoreMention(words, mention, entry, isUncertain),
     );
   });
+}
+
+function scoreHouseNumber<T>(
+  streetWords: readonly string[],
+  {property, address}: IndexedProperty<T>,
+): PropertyScore<T> {
+  const ownWords = [
+    address.preDirectional,
+    ...address.nameWords,
+    address.suffix,
+    address.postDirectional,
+  ];
+  const matchedCount = streetWords.filter(word =>
+    ownWords.includes(word),
+  ).length;
+  const overlap =
+    (HOUSE_NUMBER_WEIGHT + matchedCount) /
+    (HOUSE_NUMBER_WEIGHT + streetWords.length);
+  return {property, score: toCandidateScore(overlap), canOpen: false};
 }
 
 /** Scores the properties with a spoken house number, for a street that was omitted or misheard. */
@@ -75,32 +113,13 @@ export function scoreHouseNumbers<T>(
 ): PropertyScore<T>[] {
   return words.flatMap((_, wordIndex) => {
     const end = wordIndex + 1;
-    if (
-      isNumberPart(words, end) &&
-      !isOrdinal(words[end]) &&
-      !isOrdinal(words[end + 1])
-    ) {
+    const streetWords = words.slice(end, end + STREET_WORD_COUNT);
+    if (isNumberPart(words, end) && !streetWords.slice(0, 2).some(isOrdinal)) {
       return [];
     }
-    const streetWords = words
-      .slice(end, end + 3)
-      .filter(word => !isStopWord(word));
+    const namingWords = streetWords.filter(word => !isStopWord(word));
     return readHouseNumbers(words, end)
       .flatMap(({digits}) => index.entriesByHouseNumber.get(digits) ?? [])
-      .map(({property, address}) => {
-        const ownWords = [
-          address.preDirectional,
-          ...address.nameWords,
-          address.suffix,
-          address.postDirectional,
-        ];
-        const matchedCount = streetWords.filter(word =>
-          ownWords.includes(word),
-        ).length;
-        const overlap =
-          (HOUSE_NUMBER_WEIGHT + matchedCount) /
-          (HOUSE_NUMBER_WEIGHT + streetWords.length);
-        return {property, score: toCandidateScore(overlap), canOpen: false};
-      });
+      .map(entry => scoreHouseNumber(namingWords, entry));
   });
 }

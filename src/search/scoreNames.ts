@@ -4,138 +4,172 @@ import {
   sortMatches,
   type NameAlignment,
 } from './alignName';
-import {compareStreet, INEXACT_WEIGHT} from './compareStreet';
-import type {TermMatch} from './lexicon';
-import {findNamingIndexes, findRequestEnd} from './namingWords';
+import {compareStreet} from './compareStreet';
+import {findEntriesOnNamedStreet} from './namedStreet';
+import {
+  findLabelIndexes,
+  findNameClause,
+  findNamingIndexes,
+  followsLocative,
+  isNamePosition,
+} from './namingWords';
 import {TYPE_WORDS} from './parseName';
+import type {ParsedTranscript} from './parseTranscript';
 import type {StreetMention} from './streetMentions';
-import {toCandidateScore} from './thresholds';
+import {INEXACT_WEIGHT, toCandidateScore} from './thresholds';
 import type {PropertyScore} from './types';
 import type {IndexedProperty, VoiceIndex} from './voiceIndex';
 
-interface Transcript {
-  words: readonly string[];
-  namingIndexes: readonly number[];
-  matches: readonly TermMatch[];
-  mentions: readonly StreetMention[];
-}
+/** Ranks a complete name first, by less than the margin: "Holiday Inn" may mean "Holiday Inn Express". */
+const PARTIAL_NAME_FACTOR = 0.97;
 
-function isNameIndexSpoken(
-  alignments: readonly NameAlignment[],
-  index: number,
-): boolean {
-  return alignments.some(({name}) => containsIndex(name, index));
-}
+type Entry = IndexedProperty<unknown>;
 
-/** "Meridian Park" is not "Park Meridian", but "Hotel Maxwell" is "Maxwell Hotel". */
-function isInNameOrder(
-  {name}: IndexedProperty<unknown>,
-  alignments: readonly NameAlignment[],
-): boolean {
-  const starts = alignments
-    .filter(alignment =>
-      name.requiredIndexes.some(index => containsIndex(alignment.name, index)),
-    )
-    .map(alignment => alignment.name.start);
-  return starts.every((start, index) => start >= (starts[index - 1] ?? 0));
-}
-
-/** Finds the property's own street after or before its name, as in "the Hilton on Main". */
+/** Finds the property's own street beside its name, as in "the Hilton on Main". */
 function findOwnStreet(
-  {words, mentions}: Transcript,
-  entry: IndexedProperty<unknown>,
-  alignments: readonly NameAlignment[],
+  {words, mentions}: ParsedTranscript,
+  entry: Entry,
+  alignment: NameAlignment,
 ): StreetMention | undefined {
   return mentions.find(
     mention =>
       mention.nameKey === entry.streetNameKey &&
       !mention.isOtherStreet &&
-      !compareStreet(words, mention, entry).isContradicted &&
-      alignments.some(
-        ({spoken, name}) =>
-          !containsIndex(mention, spoken.start) &&
-          entry.name.requiredIndexes.some(index => containsIndex(name, index)),
-      ),
+      (mention.suffix !== '' || followsLocative(words, mention.start)) &&
+      alignment.requiredPairs.some(
+        ({spoken}) => !containsIndex(mention, spoken.start),
+      ) &&
+      !compareStreet(words, mention, entry).isContradicted,
   );
 }
 
-/** True for the property's city or type, added to a complete name: "the Maxwell hotel in Seattle". */
+/** True for the property's type or city, added to its name: "the Maxwell hotel in Seattle". */
 function describesProperty(
   word: string,
-  {name, type, cityWords}: IndexedProperty<unknown>,
+  {name, type, cityWords}: Entry,
 ): boolean {
   const isOwnType =
     word === type && !name.words.some(nameWord => TYPE_WORDS.has(nameWord));
   return isOwnType || word === 'complex' || cityWords.includes(word);
 }
 
-function scoreName<T>(
-  transcript: Transcript,
-  entry: IndexedProperty<T>,
-): PropertyScore<T> {
-  const {words} = transcript;
-  const {name} = entry;
-  const alignments = alignName(name, transcript.matches);
-  const isComplete = name.requiredIndexes.every(index =>
-    isNameIndexSpoken(alignments, index),
-  );
-  const isDistinctive = name.distinctiveIndexes.some(index =>
-    isNameIndexSpoken(alignments, index),
-  );
-  const ownStreet = findOwnStreet(transcript, entry, alignments);
-
-  const getWeight = (index: number): number => {
-    const alignment = alignments.find(({spoken}) =>
+/** Returns the weight with which the property matches each word at `indexes`. */
+function getWordWeights(
+  transcript: ParsedTranscript,
+  indexes: readonly number[],
+  entry: Entry,
+  alignment: NameAlignment,
+): number[] {
+  const ownStreet = findOwnStreet(transcript, entry, alignment);
+  return indexes.map(index => {
+    const pair = alignment.pairs.find(({spoken}) =>
       containsIndex(spoken, index),
     );
-    if (alignment) {
-      return alignment.isExact ? 1 : INEXACT_WEIGHT;
+    if (pair) {
+      return pair.isExact ? 1 : INEXACT_WEIGHT;
     }
     const isOwnStreet =
       ownStreet !== undefined && containsIndex(ownStreet, index);
-    return Number(
-      isOwnStreet ||
-        (isComplete && describesProperty(words[index] ?? '', entry)),
-    );
-  };
-  const nameStart =
-    alignments.find(({spoken}) =>
-      transcript.namingIndexes.includes(spoken.end - 1),
-    )?.spoken.start ?? 0;
-  const requestEnd = findRequestEnd(words, nameStart);
-  const weights = transcript.namingIndexes
-    .filter(index => index >= requestEnd)
-    .map(getWeight);
-  const overlap =
+    const isDescription =
+      alignment.isComplete &&
+      describesProperty(transcript.words[index] ?? '', entry);
+    return Number(isOwnStreet || isDescription);
+  });
+}
+
+/** A complete name identifies a property. A part does if it is distinctive and more than one misheard word. */
+function identifiesProperty({
+  isComplete,
+  hasDistinctiveWord,
+  isInOrder,
+  pairs,
+}: NameAlignment): boolean {
+  const isClearPart =
+    hasDistinctiveWord &&
+    (pairs.length > 1 || pairs.every(({isExact}) => isExact));
+  return isInOrder && (isComplete || isClearPart);
+}
+
+/** Returns the indexes of the words that the name must account for. */
+function selectScoredIndexes(
+  words: readonly string[],
+  namingIndexes: readonly number[],
+  alignment: NameAlignment,
+): number[] {
+  const {spokenSpan, isComplete, hasDistinctiveWord, omitsLabel} = alignment;
+  const clause =
+    isComplete && hasDistinctiveWord
+      ? findNameClause(words, spokenSpan)
+      : {start: 0, end: words.length};
+  const labelIndexes = omitsLabel
+    ? findLabelIndexes(words, spokenSpan.start)
+    : [];
+  return [...new Set([...namingIndexes, ...labelIndexes])].filter(index =>
+    containsIndex(clause, index),
+  );
+}
+
+function scoreName<T>(
+  transcript: ParsedTranscript,
+  namingIndexes: readonly number[],
+  entry: IndexedProperty<T>,
+  namesOtherStreet: boolean,
+): PropertyScore<T> {
+  const {words, matches} = transcript;
+  const alignment = alignName(entry.name, matches);
+  const indexes = selectScoredIndexes(words, namingIndexes, alignment);
+  const weights = getWordWeights(transcript, indexes, entry, alignment);
+  const meanWeight =
     weights.reduce((sum, weight) => sum + weight, 0) /
     Math.max(weights.length, 1);
+  const overlap = meanWeight * (alignment.isComplete ? 1 : PARTIAL_NAME_FACTOR);
 
-  const canOpen =
-    !weights.includes(0) &&
-    (isComplete || isDistinctive) &&
-    isInNameOrder(entry, alignments);
+  const isContradicted = weights.includes(0);
+  if (
+    isContradicted ||
+    !identifiesProperty(alignment) ||
+    !isNamePosition(words, alignment.spokenSpan.start)
+  ) {
+    const isCandidate =
+      !isContradicted || alignment.isComplete || alignment.hasDistinctiveWord;
+    return {
+      property: entry.property,
+      score: isCandidate ? toCandidateScore(overlap) : 0,
+      canOpen: false,
+    };
+  }
+  // "Roy Street Apartments" names a property; "Roy Street" names a street.
+  const isWholeName =
+    alignment.isComplete && words.some(word => TYPE_WORDS.has(word));
   return {
     property: entry.property,
-    score: canOpen ? overlap : toCandidateScore(overlap),
-    canOpen,
+    score: overlap,
+    canOpen: isWholeName || !namesOtherStreet,
   };
 }
 
 /** Scores the properties whose names share a word with the transcript. */
 export function scoreNames<T>(
   index: VoiceIndex<T>,
-  words: readonly string[],
-  matches: readonly TermMatch[],
-  mentions: readonly StreetMention[],
+  transcript: ParsedTranscript,
 ): PropertyScore<T>[] {
-  const transcript = {
-    words,
-    namingIndexes: findNamingIndexes(words),
-    matches: sortMatches(matches),
-    mentions,
-  };
+  const {words, matches} = transcript;
+  const namingIndexes = findNamingIndexes(words);
+  const streetEntries = findEntriesOnNamedStreet(
+    index,
+    transcript,
+    namingIndexes,
+  );
+  const sortedTranscript = {...transcript, matches: sortMatches(matches)};
   const entries = new Set(
     matches.flatMap(({term}) => index.entriesByNameTerm.get(term) ?? []),
   );
-  return [...entries].map(entry => scoreName(transcript, entry));
+  return [...entries].map(entry =>
+    scoreName(
+      sortedTranscript,
+      namingIndexes,
+      entry,
+      streetEntries.some(other => other !== entry),
+    ),
+  );
 }

@@ -1,28 +1,54 @@
-import {findTermMatches} from './lexicon';
-import {listPhrases} from './phrases';
+import {splitMergedOrdinal} from './mergedOrdinals';
+import {parseTranscript, type ParsedTranscript} from './parseTranscript';
 import {scoreHouseNumbers, scoreStreets} from './scoreAddresses';
 import {scoreNames} from './scoreNames';
-import {findStreetMentions} from './streetMentions';
+import {HESITATIONS} from './stopWords';
+import {toCandidateScore} from './thresholds';
+import {tokenize} from './tokenize';
 import type {PropertyScore} from './types';
 import type {VoiceIndex} from './voiceIndex';
 
-/** Scores addresses and names separately, so a property can appear more than once. */
+/** If the ordinal is itself a street of the store, its splits are candidates only. */
+function scoreMergedOrdinal<T>(
+  index: VoiceIndex<T>,
+  {words, mentions}: ParsedTranscript,
+): PropertyScore<T>[] {
+  return splitMergedOrdinal(words)
+    .flatMap(splitWords =>
+      scoreStreets(
+        index,
+        splitWords,
+        parseTranscript(index, splitWords).mentions,
+      ),
+    )
+    .filter(({canOpen}) => canOpen)
+    .map(result =>
+      mentions.length > 0
+        ? {...result, score: toCandidateScore(result.score), canOpen: false}
+        : result,
+    );
+}
+
+/**
+ * Scores addresses and names separately, so a property can appear more than
+ * once. A matching house number and street settle the result without names.
+ */
 export function scoreTranscript<T>(
   index: VoiceIndex<T>,
-  words: readonly string[],
+  text: string,
 ): PropertyScore<T>[] {
-  const matches = findTermMatches(index.lexicon, listPhrases(words));
-  const mentions = findStreetMentions(
-    words,
-    matches.filter(({term}) => index.entriesByStreetName.has(term)),
-  );
-  const streetScores = scoreStreets(index, words, mentions);
-  if (streetScores.some(({canOpen}) => canOpen)) {
-    return streetScores;
+  const words = tokenize(text).filter(word => !HESITATIONS.has(word));
+  const transcript = parseTranscript(index, words);
+  const addressScores = [
+    ...scoreMergedOrdinal(index, transcript),
+    ...scoreStreets(index, words, transcript.mentions),
+  ];
+  if (addressScores.some(({canOpen}) => canOpen)) {
+    return addressScores;
   }
   return [
-    ...streetScores,
+    ...scoreNames(index, transcript),
+    ...addressScores,
     ...scoreHouseNumbers(index, words),
-    ...scoreNames(index, words, matches, mentions),
   ];
 }

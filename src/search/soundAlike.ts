@@ -5,10 +5,19 @@ import {distance} from 'fastest-levenshtein';
 const MAX_SHORT_KEY_LENGTH = 3;
 const MIN_ONE_EDIT_LENGTH = 7;
 const MIN_TWO_EDIT_LENGTH = 10;
+const MIN_FINAL_STOP_LENGTH = 6;
 const MIN_PLURAL_LENGTH = 5;
 
+/** A final stop after N is hard to hear, so "Warren" and "warrant" share a key. */
 export function getPhoneticKey(word: string): string {
-  return doubleMetaphone(word)[0];
+  const [phoneticKey] = doubleMetaphone(word);
+  return word.length < MIN_FINAL_STOP_LENGTH
+    ? phoneticKey
+    : phoneticKey.replace(/N[TK]$/, 'N');
+}
+
+function removeSilentLetters(word: string): string {
+  return word.replace(/^w(?=r)|^k(?=n)|(?<=i)gh/g, '');
 }
 
 function getFirstVowel(word: string): string {
@@ -31,7 +40,10 @@ export function isPhoneticMatch(
     return false;
   }
   const maxDistance = Math.max(2, first.length / 3, second.length / 3);
-  return distance(first, second) <= maxDistance;
+  return (
+    distance(removeSilentLetters(first), removeSilentLetters(second)) <=
+    maxDistance
+  );
 }
 
 /** True for a plural, or for a long word with one or two different letters. */

@@ -5,11 +5,13 @@ export const HESITATIONS = parseWordSet('ah eh er erm hm hmm mm uh uhh um umm');
 /** Words that join the parts of a name, as in "The Inn at the Market". */
 export const CONNECTORS = parseWordSet('an and at by in of on the');
 
+export const LOCATIVES = parseWordSet('at by in near off on');
+
 const FUNCTION_WORDS = parseWordSet(`
   a about actually again all also am any are around as be been but can could
-  did do does down for from had has have here how hows i id if ill im into is
-  it its ive just let lets like may maybe me might my near next no not now off
-  oh or our out over right should so some that thats then there theres these
+  did do does down for from had has have here how hows i id if ill im inside
+  into is it its ive just let lets like may maybe me might my near next no not now off
+  oh or our out outside over right should so some that thats then there theres these
   they think this those to too toward towards up us was we well were what whats
   when where wheres which who why will with would you your`);
 
@@ -18,17 +20,43 @@ const REQUEST_WORDS = parseWordSet(`
   customers deliver deliveries delivering delivery details directions display
   driving drop dropping entry fetch find gate get gimme give go going gonna got
   gotta guide head headed heading hello help hey hi info information know
-  kindly load locate located location look looking lookup map maps named
+  kindly lives load locate located location look looking lookup map maps named
   navigate navigation need ok okay open order please property pull quick
-  quickly real search see select send show sorry start stop take tell thank
+  quickly real says search see select send show sorry start stop take tell thank
   thanks try trying wait wanna want yeah yep yes yo`);
+
+/** Words after which "the Maxwell" is the object of a request, unlike "I" in "where do I park". */
+const WORDS_BEFORE_OBJECT = parseWordSet(`
+  about at by for in inside into is it its me near of oh on outside so to toward
+  towards up us well whats wheres with`);
+
+export const CORRECTION_WORDS = parseWordSet(
+  'actually correction mean meant no not sorry wait',
+);
 
 /** True for a word that surrounds a request and does not name a property. */
 export function isStopWord(word: string): boolean {
   return (
-    FUNCTION_WORDS.has(word) ||
-    REQUEST_WORDS.has(word) ||
-    CONNECTORS.has(word) ||
-    HESITATIONS.has(word)
+    FUNCTION_WORDS.has(word) || REQUEST_WORDS.has(word) || CONNECTORS.has(word)
   );
+}
+
+/** Like `isStopWord`, but "gate" after another word is part of a name, as in "Golden Gate". */
+export function isStopWordAt(words: readonly string[], index: number): boolean {
+  const [previousWord, word = '', nextWord] = [
+    words[index - 1],
+    words[index],
+    words[index + 1],
+  ];
+  const endsName =
+    word === 'gate' &&
+    previousWord !== undefined &&
+    !isStopWord(previousWord) &&
+    !nextWord?.startsWith('code');
+  return isStopWord(word) && !endsName;
+}
+
+/** True if a name can follow `word` in a request. */
+export function canPrecedeName(word: string): boolean {
+  return REQUEST_WORDS.has(word) || WORDS_BEFORE_OBJECT.has(word);
 }

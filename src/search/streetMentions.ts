@@ -1,7 +1,5 @@
 import {readHouseNumbers, type SpokenHouseNumber} from './houseNumbers';
 import type {TermMatch} from './lexicon';
-import {isNumber} from './numbers';
-import {HESITATIONS} from './stopWords';
 import type {Span} from './types';
 import {isDirectional, isLetter, isSuffix} from './vocabulary';
 
@@ -19,9 +17,7 @@ export interface StreetMention extends Span {
 }
 
 function isGapWord(word = ''): boolean {
-  return (
-    HESITATIONS.has(word) || word === 'on' || word === 'at' || word === 'the'
-  );
+  return word === 'on' || word === 'at' || word === 'the';
 }
 
 function skipGapBackward(words: readonly string[], end: number): number {
@@ -43,33 +39,38 @@ function readHouse(
   };
 }
 
+/** Returns the suffix at `index` as one word or, for "park way", as two. */
+function getSuffixWords(words: readonly string[], index: number): string[] {
+  const spans = [words.slice(index, index + 2), words.slice(index, index + 1)];
+  return spans.find(span => isSuffix(span.join(''))) ?? [];
+}
+
+function getDirectional(word = ''): string {
+  return isDirectional(word) ? word : '';
+}
+
 function readMention(
   words: readonly string[],
   match: TermMatch,
   isOtherStreet: boolean,
 ): StreetMention {
-  let {start, end} = match;
-  const takeNextIf = (condition: boolean): string =>
-    condition ? (words[end++] ?? '') : '';
-
-  if (words[start - 1] === 'drive' && isNumber(words[start - 2])) {
-    start -= 1;
-  }
-  const preDirectional = isDirectional(words[start - 1])
-    ? (words[--start] ?? '')
-    : '';
-  takeNextIf(words[end] === 'junior');
-  const suffix = takeNextIf(isSuffix(words[end]));
-  const postDirectional = takeNextIf(isDirectional(words[end]));
+  // The name key omits "Dr" and "Jr", as in "Dr Martin Luther King Jr Way".
+  const nameStart = match.start - Number(words[match.start - 1] === 'drive');
+  const nameEnd = match.end + Number(words[match.end] === 'junior');
+  const preDirectional = getDirectional(words[nameStart - 1]);
+  const start = preDirectional ? nameStart - 1 : nameStart;
+  const suffixWords = getSuffixWords(words, nameEnd);
+  const suffixEnd = nameEnd + suffixWords.length;
+  const postDirectional = getDirectional(words[suffixEnd]);
   return {
     start,
-    end,
+    end: postDirectional ? suffixEnd + 1 : suffixEnd,
     nameKey: match.term,
     isExact: match.isExact,
     isOtherStreet,
     ...readHouse(words, start),
     preDirectional,
-    suffix,
+    suffix: suffixWords.join(''),
     postDirectional,
   };
 }

@@ -4,7 +4,10 @@ export const CANDIDATE_THRESHOLD = 0.4;
 export const MAX_CANDIDATE_COUNT = 5;
 export const HOUSE_NUMBER_WEIGHT = 2;
 
-const MAX_CANDIDATE_ONLY_SCORE = 0.7;
+/** The weight of a word that matches by sound or spelling only. It is within the margin of an exact match. */
+export const INEXACT_WEIGHT = 0.9;
+
+const MAX_CANDIDATE_ONLY_SCORE = 0.65;
 
 /**
  * Compresses the overlap of a property that may only be listed. It stays a

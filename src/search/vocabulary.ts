@@ -29,9 +29,9 @@ const SUFFIX_SPELLINGS = parseSpellings(`
   drive dr doctor, expressway expy, extension ext, freeway fwy,
   gardens gdns, glen gln, grove grv, heights hts, highway hwy, hollow holw,
   landing lndg, lane ln, loop, manor mnr, parkway pkwy pky, pass, path, pike,
-  place pl, plaza plz, point pt pointe, ridge rdg, road rd, route rte, row,
+  place pl, plaza plz, point pt pointe, ridge rdg, road rd rode, route rte, row,
   run, square sq, street st str saint, terrace ter terr, trace trce,
-  trail trl, turnpike tpke, walk, way wy`);
+  trail trl, turnpike tpke, walk, way wy weigh`);
 
 const UNIT_SPELLINGS = parseSpellings(`
   apartment apartments apt apts, building bldg, floor, lot, number, room rm,
@@ -39,7 +39,8 @@ const UNIT_SPELLINGS = parseSpellings(`
 
 const OTHER_SPELLINGS = parseSpellings(`
   condominium condominiums condo condos, cooperative coop, fort ft,
-  fourth forth, junior jr, mount mt, mountain mtn, senior sr`);
+  fourth forth, junior jr, mount mt, mountain mtn, senior sr,
+  two ii, three iii, four iv`);
 
 const CANONICAL_WORDS: ReadonlyMap<string, string> = new Map([
   ...DIRECTIONAL_SPELLINGS,

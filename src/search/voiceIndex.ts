@@ -21,6 +21,7 @@ export interface VoiceIndex<T> {
   lexicon: Lexicon;
   entriesByHouseNumber: Map<string, IndexedProperty<T>[]>;
   entriesByStreetName: Map<string, IndexedProperty<T>[]>;
+  entriesByStreetWord: Map<string, IndexedProperty<T>[]>;
   entriesByNameTerm: Map<string, IndexedProperty<T>[]>;
 }
 
@@ -52,13 +53,16 @@ function addEntry<T>(index: VoiceIndex<T>, entry: IndexedProperty<T>): void {
   addTerm(index.lexicon, streetNameKey, !needsExactMatch);
   appendValue(index.entriesByStreetName, streetNameKey, entry);
 
-  const keyIndexes =
-    name.distinctiveIndexes.length > 0
-      ? name.distinctiveIndexes
-      : name.requiredIndexes;
+  for (const word of address.nameWords) {
+    appendValue(index.entriesByStreetWord, word, entry);
+  }
+
   for (const {start, end, text, allowsInexactMatch} of name.phrases) {
     addTerm(index.lexicon, text, allowsInexactMatch);
-    if (keyIndexes.includes(start) || keyIndexes.includes(end - 1)) {
+    if (
+      name.requiredIndexes.includes(start) ||
+      name.requiredIndexes.includes(end - 1)
+    ) {
       appendValue(index.entriesByNameTerm, text, entry);
     }
   }
@@ -72,6 +76,7 @@ export function buildVoiceIndex<T extends SearchableProperty>(
     lexicon: createLexicon(),
     entriesByHouseNumber: new Map(),
     entriesByStreetName: new Map(),
+    entriesByStreetWord: new Map(),
     entriesByNameTerm: new Map(),
   };
   for (const property of properties) {
