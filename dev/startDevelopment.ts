@@ -2,8 +2,18 @@
 import {existsSync} from 'node:fs';
 import {cp} from 'node:fs/promises';
 import path from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 
-import concurrently from 'concurrently';
+import {
+  createConcurrently,
+  KillOnSignal,
+  KillOthers,
+  LogError,
+  LogExit,
+  Logger,
+  LogOutput,
+} from 'concurrently';
+import treeKill from 'tree-kill';
 
 import {startRealServer} from './realServer';
 import {seedSampleStore} from './sampleStore/seedSampleStore';
@@ -14,6 +24,7 @@ const SERVER_EXECUTABLE = 'server/.venv/bin/gatebook';
 const API_PORT = 8000;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 5173;
+const READY_POLL_INTERVAL_MS = 250;
 
 /** Seeds a temporary server and copies its data, so an interrupted run leaves no partial store. */
 async function seedDataDirectory(): Promise<void> {
@@ -27,6 +38,47 @@ async function seedDataDirectory(): Promise<void> {
     );
   } finally {
     await server.stop();
+  }
+}
+
+/** Settles when all have exited. One process exiting, or a signal, stops the others. */
+function runProcesses(apiHost: string): Promise<unknown> {
+  const commands = [
+    {
+      name: 'api',
+      command: `${SERVER_EXECUTABLE} serve --host ${apiHost} --port ${API_PORT}`,
+      env: {GATEBOOK_DATA_DIRECTORY: DATA_DIRECTORY},
+    },
+    {
+      name: 'metro',
+      command: `react-native start --port ${METRO_PORT} --no-interactive`,
+    },
+    {
+      name: 'preview',
+      command: `vite --config dev/preview/vite.config.mts --port ${PREVIEW_PORT} --strictPort --clearScreen false`,
+    },
+  ];
+  const logger = new Logger({});
+  return createConcurrently(commands, {
+    logger,
+    outputStream: process.stdout,
+    prefixColors: ['auto'],
+    controllers: [
+      new LogError({logger}),
+      new LogOutput({logger}),
+      new LogExit({logger}),
+      new KillOnSignal({process}),
+      new KillOthers({logger, conditions: ['failure', 'success']}),
+    ],
+    // Always SIGTERM: Ctrl-C already reaches the API, and a second SIGINT aborts its shutdown.
+    kill: pid => treeKill(pid, 'SIGTERM'),
+  }).result;
+}
+
+async function waitUntilServing(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => null))?.ok) {
+    // An unreferenced timer lets this process exit when its children have.
+    await sleep(READY_POLL_INTERVAL_MS, undefined, {ref: false});
   }
 }
 
@@ -55,27 +107,18 @@ async function startDevelopment(): Promise<void> {
   }
 
   const apiHost = process.env.GATEBOOK_DEV_HOST ?? '127.0.0.1';
-  printSummary(apiHost);
-  const {result} = concurrently(
-    [
-      {
-        name: 'api',
-        command: `${SERVER_EXECUTABLE} serve --host ${apiHost} --port ${API_PORT}`,
-        env: {GATEBOOK_DATA_DIRECTORY: DATA_DIRECTORY},
-      },
-      {
-        name: 'metro',
-        command: `react-native start --port ${METRO_PORT} --no-interactive`,
-      },
-      {
-        name: 'preview',
-        command: `vite --config dev/preview/vite.config.mts --port ${PREVIEW_PORT} --strictPort --clearScreen false`,
-      },
-    ],
-    {killOthersOn: ['failure', 'success'], prefixColors: ['auto']},
-  );
-  await result.catch(() => {
-    throw new Error('A process exited early; its output is above.');
+  const processesExited = runProcesses(apiHost);
+  // Printed last, so that the start-up output does not scroll it away.
+  Promise.all([
+    waitUntilServing(`http://${apiHost}:${API_PORT}/health`),
+    waitUntilServing(`http://localhost:${METRO_PORT}/status`),
+    waitUntilServing(`http://127.0.0.1:${PREVIEW_PORT}`),
+  ]).then(() => printSummary(apiHost));
+
+  await processesExited.catch(() => {
+    throw new Error(
+      'The development servers have stopped; their output is above.',
+    );
   });
 }
 

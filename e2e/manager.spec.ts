@@ -55,16 +55,39 @@ test("a deleted property leaves a driver's open detail screen and both lists", a
   await managerPhone.openProperty('Sample Court');
   await managerPhone.getButton('Edit property').click();
   await managerPhone.getButton('Delete property').click();
-  await managerPhone.getSheet().getByRole('button', {name: 'Delete'}).click();
+  await managerPhone.getButton('Delete').click();
 
   await expect(
     driverPhone.getHeading('This property was removed'),
   ).toBeVisible();
   await expect(driverPhone.getText('#4321')).toBeHidden();
-  await driverPhone.getButton('Back').click();
+  await driverPhone.getButton('Back to the list').click();
   for (const tabName of ['Properties', 'Gate codes'] as const) {
     await driverPhone.openTab(tabName);
     await expect(driverPhone.getRow('Elm Terrace')).toBeVisible();
     await expect(driverPhone.getRow('Sample Court')).toBeHidden();
   }
+});
+
+test('dragging the pin north-east raises both coordinates', async ({
+  phone,
+  store,
+  manager,
+}) => {
+  await manager.addProperty(SAMPLE_COURT);
+  await phone.unlockAsManager(store);
+  await phone.openProperty('Sample Court');
+  await phone.getButton('Edit property').click();
+  const pinMap = phone.page.getByTestId('pin-map');
+
+  await pinMap.dragTo(pinMap, {targetPosition: {x: 300, y: 20}});
+
+  const getDegrees = async (fieldName: string) =>
+    Number(await phone.getField(fieldName).inputValue());
+  await expect
+    .poll(() => getDegrees('Latitude'))
+    .toBeGreaterThan(SAMPLE_COURT.coordinates!.lat);
+  await expect
+    .poll(() => getDegrees('Longitude'))
+    .toBeGreaterThan(SAMPLE_COURT.coordinates!.lng);
 });

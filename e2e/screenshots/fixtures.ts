@@ -19,6 +19,15 @@ interface TestFixtures {
   managerPhone: Phone;
 }
 
+/** Also waits for the toast to leave, so that it is in no screenshot. */
+export async function unlockAsManager(
+  phone: Phone,
+  store: TestStore,
+): Promise<void> {
+  await phone.unlockAsManager(store);
+  await expect(phone.getText('Manager tools unlocked')).toBeHidden();
+}
+
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   sampleStore: [
     async ({server}, provide) => {
@@ -37,7 +46,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   managerPhone: async ({sampleStore, phone}, provide) => {
-    await phone.unlockAsManager(sampleStore);
+    await unlockAsManager(phone, sampleStore);
     await expect(phone.getRow('Alder Creek Apartments')).toContainText(
       'Gate code',
     );

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 
 import {SAMPLE_COURT} from '../support/samples';
-import {captureScreen, test} from './fixtures';
+import {captureScreen, test, unlockAsManager} from './fixtures';
 import {LONG_CODE, LONG_PROPERTY} from './longProperty';
 
 test('long-list, long-gate-codes', async ({phone, store, manager}) => {
@@ -32,7 +32,7 @@ test('long-detail, long-notes, long-map-full-screen', async ({
     .evaluate(notes => notes.scrollIntoView());
   await captureScreen(phone, 'long-notes');
 
-  await phone.getButton(/full.screen/i).click();
+  await phone.getButton('Open full-screen map').click();
   await expect(phone.getButton('Close')).toBeVisible();
   await captureScreen(phone, 'long-map-full-screen');
 });
@@ -53,7 +53,7 @@ test('long-code-editor, long-conflict', async ({phone, store, manager}) => {
 
 test('long-property-editor', async ({phone, store, manager}) => {
   await manager.addProperty(LONG_PROPERTY);
-  await phone.unlockAsManager(store);
+  await unlockAsManager(phone, store);
   await phone.openProperty(LONG_PROPERTY.name);
   await phone.getButton('Edit property').click();
   await expect(phone.getField('Name')).toBeVisible();

@@ -8,8 +8,8 @@ test('settings, settings-wrong-manager-code', async ({driverPhone: phone}) => {
   await captureScreen(phone, 'settings');
 
   await phone.getField('Manager code').fill('WRONG24');
-  await phone.getButton(/^Unlock/).click();
-  await expect(phone.getText(/not recognised/)).toBeVisible();
+  await phone.getButton('Unlock').click();
+  await expect(phone.getText('Manager code not recognised')).toBeVisible();
   await captureScreen(phone, 'settings-wrong-manager-code');
 });
 

@@ -60,7 +60,7 @@ export class Phone {
     await this.unlock(store);
     await this.openTab('Settings');
     await this.getField('Manager code').fill(store.managerCode);
-    await this.getButton(/^Unlock/).click();
+    await this.getButton('Unlock').click();
     await expect(this.getButton('Store settings')).toBeVisible();
     await this.openTab('Properties');
   }
@@ -90,7 +90,7 @@ export class Phone {
   async pickMapFromGallery(png: Buffer): Promise<void> {
     const [fileChooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
-      this.getButton(/gallery/i).click(),
+      this.getButton('Gallery').click(),
     ]);
     await fileChooser.setFiles({
       name: 'map.png',
