@@ -11,3 +11,22 @@ it('draws the file at the given size', () => {
     style: {width: 800, height: 600},
   });
 });
+
+it("reports the file's size in pixels", () => {
+  const onLoad = jest.fn();
+  render(
+    <MapImageView
+      uri="file:///maps/a.jpg"
+      width={800}
+      height={800}
+      onLoad={onLoad}
+      onError={jest.fn()}
+    />,
+  );
+
+  screen
+    .UNSAFE_getByType(FastImage)
+    .props.onLoad({nativeEvent: {width: 2000, height: 1500, target: 7}});
+
+  expect(onLoad).toHaveBeenCalledWith({width: 2000, height: 1500});
+});
