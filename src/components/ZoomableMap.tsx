@@ -1,9 +1,15 @@
 import {type ReactElement, useState} from 'react';
-import {PixelRatio, StyleSheet, View} from 'react-native';
+import {
+  type LayoutChangeEvent,
+  PixelRatio,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {useMapGestures} from '@/hooks/useMapGestures';
+import {MAX_MAP_SIDE_PX} from '@/services/maps';
 import {useServices} from '@/services/ServicesContext';
 import {
   clampTransform,
@@ -11,8 +17,6 @@ import {
   type Size,
 } from '@/utils/mapTransform';
 
-/** The server's limit on an image's long side. */
-const MAX_IMAGE_SIDE_PX = 2000;
 const UNMEASURED_SIZE: Size = {width: 1, height: 1};
 
 interface ZoomableMapProps {
@@ -20,6 +24,7 @@ interface ZoomableMapProps {
   accessibilityLabel: string;
   onLoad?(imageSize: Size): void;
   onError(): void;
+  onPress?(): void;
 }
 
 /**
@@ -31,15 +36,16 @@ export function ZoomableMap({
   accessibilityLabel,
   onLoad,
   onError,
+  onPress,
 }: ZoomableMapProps): ReactElement {
   const {MapImageView} = useServices();
   const [imageSize, setImageSize] = useState(UNMEASURED_SIZE);
   const [viewportSize, setViewportSize] = useState(UNMEASURED_SIZE);
   const layout = computeMapLayout(imageSize, viewportSize);
-  const {gesture, isZoomed, zoom, x, y} = useMapGestures(layout);
+  const {gesture, isZoomed, zoom, x, y} = useMapGestures(layout, onPress);
 
   const isMeasured = ![imageSize, viewportSize].includes(UNMEASURED_SIZE);
-  const side = MAX_IMAGE_SIDE_PX / PixelRatio.get();
+  const side = MAX_MAP_SIDE_PX / PixelRatio.get();
   const fitScale =
     Math.max(layout.fittedSize.width, layout.fittedSize.height) / side;
 
@@ -59,6 +65,11 @@ export function ZoomableMap({
     };
   }, [zoom, x, y, layout, fitScale, isMeasured]);
 
+  const handleLayout = ({nativeEvent}: LayoutChangeEvent): void => {
+    const {width, height} = nativeEvent.layout;
+    setViewportSize({width, height});
+  };
+
   const handleLoad = (size: Size): void => {
     setImageSize(size);
     onLoad?.(size);
@@ -73,11 +84,7 @@ export function ZoomableMap({
         role="img"
         aria-label={accessibilityLabel}
         collapsable={false}
-        onLayout={({
-          nativeEvent: {
-            layout: {width, height},
-          },
-        }) => setViewportSize({width, height})}
+        onLayout={handleLayout}
         className="flex-1 overflow-hidden">
         <Animated.View
           style={[styles.image, {margin: -side / 2}, transformStyle]}>

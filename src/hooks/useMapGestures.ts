@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {
   type ComposedGesture,
   useCompetingGestures,
+  useExclusiveGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -27,6 +28,7 @@ import {
 
 /** Below the distance at which an enclosing ScrollView claims the touch. */
 const PAN_ACTIVATION_DISTANCE = 6;
+const MAX_TAP_DISTANCE = 10;
 
 export interface MapGestures extends Record<
   keyof MapTransform,
@@ -36,8 +38,11 @@ export interface MapGestures extends Record<
   isZoomed: boolean;
 }
 
-/** Pinch, pan and double tap, and the transform that they produce. */
-export function useMapGestures(layout: MapLayout): MapGestures {
+/** Pinch, pan and double tap, and the transform that they produce. onPress is a single tap on the unzoomed map. */
+export function useMapGestures(
+  layout: MapLayout,
+  onPress?: () => void,
+): MapGestures {
   const zoom = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -107,8 +112,16 @@ export function useMapGestures(layout: MapLayout): MapGestures {
     },
   });
 
+  const singleTap = useTapGesture({
+    testID: 'map-tap',
+    enabled: onPress !== undefined && !isZoomed,
+    maxDistance: MAX_TAP_DISTANCE,
+    runOnJS: true,
+    onActivate: () => onPress?.(),
+  });
+
   const gesture = useCompetingGestures(
-    doubleTap,
+    useExclusiveGestures(doubleTap, singleTap),
     useSimultaneousGestures(pinch, pan),
   );
   return {gesture, isZoomed, zoom, x, y};

@@ -1,3 +1,6 @@
+/** The server's limit on the long side of a map image. */
+export const MAX_MAP_SIDE_PX = 2000;
+
 export interface MapFile {
   name: string;
   /** Valid for this launch only; persist the name instead. */

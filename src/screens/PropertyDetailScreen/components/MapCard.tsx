@@ -23,6 +23,9 @@ export function MapCard({property}: {property: Property}): ReactElement {
   const {state, markUnreadable, retryDownload} = usePropertyMap(property);
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
 
+  const openFullScreenMap = (): void =>
+    navigation.navigate('PropertyMap', {propertyId: property.id});
+
   const fitCard = ({width, height}: Size): void =>
     setAspectRatio(
       clampNumber(width / height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO),
@@ -45,6 +48,7 @@ export function MapCard({property}: {property: Property}): ReactElement {
         accessibilityLabel={`Map of ${property.name}`}
         onLoad={fitCard}
         onError={markUnreadable}
+        onPress={openFullScreenMap}
       />
       {colorScheme === 'dark' && (
         <View
@@ -58,9 +62,7 @@ export function MapCard({property}: {property: Property}): ReactElement {
         <IconButton
           icon={Maximize2}
           accessibilityLabel="Open full-screen map"
-          onPress={() =>
-            navigation.navigate('PropertyMap', {propertyId: property.id})
-          }
+          onPress={openFullScreenMap}
         />
       </View>
     </View>

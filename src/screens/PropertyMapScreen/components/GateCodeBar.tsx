@@ -29,7 +29,7 @@ export function GateCodeBar({propertyId}: {propertyId: string}): ReactElement {
   return (
     <View className="min-h-14 justify-center overflow-hidden rounded-card bg-code-surface px-4 py-2">
       <CodeChangeHighlight propertyId={propertyId} code={displayedCode} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText variant="caption" className="text-code-text-secondary">
             Gate code
