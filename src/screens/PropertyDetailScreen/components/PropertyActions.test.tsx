@@ -1,0 +1,26 @@
+import {screen} from '@testing-library/react-native';
+
+import {createAppWithMap} from '../../../../dev/testing/mapSteps';
+import {pressButton, runEvent} from '../../../../dev/testing/renderApp';
+
+it('navigates offline to a property without a map', async () => {
+  const {services, openProperty} = createAppWithMap({mapImagePath: null});
+  await openProperty();
+  await runEvent(() => services.connectivity.setConnected(false));
+
+  await pressButton('Navigate');
+
+  expect(services.links.openedUrls).toEqual([
+    'https://maps.apple.com/?daddr=33.15,-96.62&dirflg=d',
+  ]);
+});
+
+it('says when no navigation app opens', async () => {
+  const {services, openProperty} = createAppWithMap();
+  services.links.installedSchemes.clear();
+  await openProperty();
+
+  await pressButton('Navigate');
+
+  expect(screen.getByText(/No navigation app opened/)).toBeOnTheScreen();
+});
