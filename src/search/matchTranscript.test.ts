@@ -188,6 +188,7 @@ describe('names', () => {
     ['The Park', 'where do i park'],
     ['Cedar House', 'it is at the house'],
     ['Hotel Five', 'five'],
+    ['Radio Lofts', 'listen to the radio'],
   ])('%j does not open for %j', (name, transcript) => {
     expect(
       matchTranscript(buildIndex({[name]: '40 Elm St'}), transcript).kind,
@@ -204,6 +205,12 @@ describe('names', () => {
       'Holiday Inn',
       'Holiday Inn Express',
     ]);
+  });
+
+  test('unknown request words do not hide the longer name', () => {
+    expect(
+      matchNames(CHAIN_STORE, 'where the heck is holiday inn'),
+    ).toHaveLength(2);
   });
 
   test('a street selects one hotel of a chain', () => {

@@ -96,11 +96,10 @@ function selectScoredIndexes(
   namingIndexes: readonly number[],
   alignment: NameAlignment,
 ): number[] {
-  const {spokenSpan, isComplete, hasDistinctiveWord, omitsLabel} = alignment;
-  const clause =
-    isComplete && hasDistinctiveWord
-      ? findNameClause(words, spokenSpan)
-      : {start: 0, end: words.length};
+  const {spokenSpan, hasDistinctiveWord, omitsLabel} = alignment;
+  const clause = hasDistinctiveWord
+    ? findNameClause(words, spokenSpan)
+    : {start: 0, end: words.length};
   const labelIndexes = omitsLabel
     ? findLabelIndexes(words, spokenSpan.start)
     : [];
@@ -141,10 +140,14 @@ function scoreName<T>(
   // "Roy Street Apartments" names a property; "Roy Street" names a street.
   const isWholeName =
     alignment.isComplete && words.some(word => TYPE_WORDS.has(word));
+  // Part of a name amid unknown words can be conversation: "switch to dark mode".
+  const isClear =
+    alignment.isComplete ||
+    namingIndexes.every(index => indexes.includes(index));
   return {
     property: entry.property,
     score: overlap,
-    canOpen: isWholeName || !namesOtherStreet,
+    canOpen: isClear && (isWholeName || !namesOtherStreet),
   };
 }
 
