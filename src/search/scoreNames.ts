@@ -103,9 +103,10 @@ function selectScoredIndexes(
   const labelIndexes = omitsLabel
     ? findLabelIndexes(words, spokenSpan.start)
     : [];
-  return [...new Set([...namingIndexes, ...labelIndexes])].filter(index =>
+  const clauseIndexes = namingIndexes.filter(index =>
     containsIndex(clause, index),
   );
+  return [...new Set([...clauseIndexes, ...labelIndexes])];
 }
 
 function scoreName<T>(
