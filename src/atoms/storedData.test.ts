@@ -6,6 +6,7 @@ import {createFakeServices} from '../../dev/fakes';
 import {createFakeStorage} from '../../dev/fakes/storage';
 // What release 1 wrote. When one of these tests fails, add a migration; never edit the file.
 import release1 from '../../dev/testing/storedData/release1.json';
+import {activeNavigationAtom} from './activeNavigation';
 import {gateCodesAtom, propertiesAtom} from './cache';
 import {droppedEditsAtom, pendingEditsAtom} from './pendingEdits';
 import {
@@ -86,4 +87,11 @@ it('opens the edits', () => {
   expect(store.get(droppedEditsAtom)).toMatchObject([
     {propertyName: 'Elm Terrace'},
   ]);
+});
+
+it('opens the active navigation', () => {
+  expect(openStoredData().get(activeNavigationAtom)).toEqual({
+    propertyId: SAMPLE_COURT_ID,
+    startedAt: expect.any(Number),
+  });
 });

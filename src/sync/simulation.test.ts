@@ -6,7 +6,7 @@ import {droppedEditsAtom, pendingEditsAtom} from '@/atoms/pendingEdits';
 import {Simulation} from '../../dev/testing/simulation/Simulation';
 import {scheduleArbitrary} from '../../dev/testing/simulation/steps';
 
-const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 100);
+const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 200);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + RUN_COUNT * 1_000;
 
