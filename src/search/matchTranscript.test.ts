@@ -114,6 +114,8 @@ describe('addresses', () => {
     ['40 Avenue B', 'forty avenue d'],
     ['40 Highway 1', 'forty highway one oh one'],
     ['12A Elm St', '12B elm street'],
+    ['32 Westgate Dr', 'three two oh westgate drive'],
+    ['12 Westgate Dr', 'twelve b westgate drive'],
   ])('%j does not open for %j', (street, transcript) => {
     expect(
       matchTranscript(buildIndex({Arbor: street}), transcript).kind,

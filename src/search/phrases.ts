@@ -11,7 +11,12 @@ import {
 } from './numbers';
 import {isStopWord} from './stopWords';
 import type {Span} from './types';
-import {isDirectional, isSuffix, isUnitDesignator} from './vocabulary';
+import {
+  isDirectional,
+  isLetter,
+  isSuffix,
+  isUnitDesignator,
+} from './vocabulary';
 
 /** "One hundred and twenty fifth" has five words. */
 const MAX_PHRASE_WORD_COUNT = 5;
@@ -33,7 +38,10 @@ export function allowsInexactMatch(
   nextWord?: string,
 ): boolean {
   const lastWord = words.at(-1) ?? '';
+  // In "three two oh westgate" and "twelve a westgate", the first word ends the house number.
+  const canEndHouseNumber = isNumberPart(words, 0) || isLetter(words[0]);
   return (
+    !canEndHouseNumber &&
     words.length <= MAX_INEXACT_WORD_COUNT &&
     !words.some(word => isNumber(word) || isDirectional(word)) &&
     (lastWord.length > 1 || lastWord === 'a') &&
