@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {FieldRow} from '@/components/FieldRow';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 
 import type {PropertyFormValues} from '../form/propertyFormValues';
 import {useAddressLookup} from '../hooks/useAddressLookup';
@@ -19,6 +20,7 @@ export function AddressFields({
 }: {
   propertyId: string;
 }): ReactElement {
+  const {isNarrow} = useLayoutSize();
   const lookup = useAddressLookup();
   const duplicateProperty = useDuplicateProperty(propertyId);
   const {errors} = useFormState<PropertyFormValues>({name: 'street'});
@@ -44,7 +46,7 @@ export function AddressFields({
             label="Look up"
             isBusy={lookup.isPending}
             onPress={lookup.lookUpStreet}
-            className="px-4"
+            className={isNarrow ? undefined : 'px-4'}
           />
         </FieldRow>
         {errors.street?.message && (

@@ -12,6 +12,7 @@ import {FieldRow} from '@/components/FieldRow';
 import {IconButton} from '@/components/IconButton';
 import {Section} from '@/components/Section';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useServices} from '@/services/ServicesContext';
 
 import type {PropertyFormValues} from '../form/propertyFormValues';
@@ -36,6 +37,7 @@ export function MapImageField({
   picker: {pickImage, isCompressing, failure},
 }: MapImageFieldProps): ReactElement {
   const {voicePermissions} = useServices();
+  const {isNarrow} = useLayoutSize();
   const setFormValues = useSetFormValues();
   const [pickedImage, mapImagePath] = useWatch<
     PropertyFormValues,
@@ -57,7 +59,7 @@ export function MapImageField({
       <FieldRow weights={[1, 1, 0]}>
         <Button
           variant="secondary"
-          icon={ImageIcon}
+          icon={isNarrow ? undefined : ImageIcon}
           label="Gallery"
           isDisabled={isCompressing}
           onPress={() => pickImage('gallery')}
@@ -65,7 +67,7 @@ export function MapImageField({
         />
         <Button
           variant="secondary"
-          icon={Camera}
+          icon={isNarrow ? undefined : Camera}
           label="Camera"
           isDisabled={isCompressing}
           onPress={() => pickImage('camera')}

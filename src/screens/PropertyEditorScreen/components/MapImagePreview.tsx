@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import type {Property} from '@/api/types';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
+import {MapDimmer} from '@/components/MapDimmer';
 import {MapPlaceholder} from '@/components/MapPlaceholder';
 import {ZoomableMap} from '@/components/ZoomableMap';
 import {usePropertyMap} from '@/hooks/usePropertyMap';
@@ -20,6 +21,7 @@ function MapImage({
   return (
     <View className="aspect-[4/3]">
       <ZoomableMap uri={uri} accessibilityLabel="Map" onError={onError} />
+      <MapDimmer />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type {PropertyType} from '@/api/types';
 import {PROPERTY_TYPE_BADGES} from '@/components/badgeStyles';
 import {FieldRow} from '@/components/FieldRow';
 import {type Segment, SegmentedControl} from '@/components/SegmentedControl';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 
 import type {PropertyFormValues} from '../form/propertyFormValues';
 import {PropertyTextField} from './PropertyTextField';
@@ -28,13 +29,14 @@ export function NameFields({
   hasGateCode,
   autoFocus,
 }: NameFieldsProps): ReactElement {
+  const {isNarrow} = useLayoutSize();
   const {field: typeField} = useController<PropertyFormValues, 'type'>({
     name: 'type',
   });
 
   return (
     <>
-      <FieldRow weights={[8, 5]}>
+      <FieldRow weights={[8, 5]} isStacked={isNarrow}>
         <PropertyTextField
           name="name"
           nextName={hasGateCode ? 'gateCode' : 'street'}

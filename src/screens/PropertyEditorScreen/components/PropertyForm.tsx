@@ -42,6 +42,7 @@ export function PropertyForm({
       <FormScrollContent>
         {/* A change made during a request would not be saved. */}
         <View
+          collapsable={false}
           className={`gap-3.5 ${step ? 'pointer-events-none' : 'pointer-events-auto'}`}>
           <NameFields hasGateCode={isNew} autoFocus={autoFocus} />
           <AddressFields propertyId={draft.propertyId} />

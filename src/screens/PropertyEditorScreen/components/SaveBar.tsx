@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {BottomBar} from '@/components/BottomBar';
 import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
+import {FieldRow} from '@/components/FieldRow';
 import {ManagerRequestBanner} from '@/components/ManagerRequestBanner';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
@@ -33,18 +33,21 @@ export function SaveBar({
   onSaveAndAddAnother,
 }: SaveBarProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
-  const {hasLargeText} = useLayoutSize();
+  const {hasLargeText, isNarrow} = useLayoutSize();
   const stepLabel = step && STEP_LABELS[step];
   useAnnouncement(stepLabel);
 
   // Above the keyboard, the bar keeps to one row to leave room for the focused field.
-  const canShowSecondButton = !(isKeyboardVisible && hasLargeText);
+  const hasSecondButton =
+    onSaveAndAddAnother !== undefined &&
+    step === null &&
+    !(isKeyboardVisible && hasLargeText);
 
   return (
     <BottomBar>
       {!isKeyboardVisible && <ManagerRequestBanner error={error} />}
-      <ButtonRow>
-        {onSaveAndAddAnother && step === null && canShowSecondButton && (
+      <FieldRow weights={[1, hasSecondButton ? 0 : 1]}>
+        {hasSecondButton && (
           <Button
             variant="secondary"
             label="Save and add another"
@@ -55,8 +58,9 @@ export function SaveBar({
           label={stepLabel ?? 'Save'}
           isBusy={step !== null}
           onPress={onSave}
+          className={isNarrow ? undefined : 'px-7'}
         />
-      </ButtonRow>
+      </FieldRow>
     </BottomBar>
   );
 }

@@ -1,5 +1,7 @@
 import {ApiError} from '@/api/ApiError';
 import type {PropertyUpdate} from '@/api/types';
+import {gateCodesAtom} from '@/atoms/cache';
+import {hasRefreshFailedAtom} from '@/atoms/syncStatus';
 import type {AppRuntime} from '@/runtime';
 import type {ImagePicker, LocalImage} from '@/services/ImagePicker';
 
@@ -21,7 +23,7 @@ export type PropertySaver = (
 interface PropertySaverOptions {
   propertyId: string;
   isNew: boolean;
-  runtime: Pick<AppRuntime, 'api' | 'sync'>;
+  runtime: Pick<AppRuntime, 'api' | 'store' | 'sync'>;
   imagePicker: ImagePicker;
 }
 
@@ -29,7 +31,7 @@ interface PropertySaverOptions {
 export function createPropertySaver({
   propertyId,
   isNew,
-  runtime: {api, sync},
+  runtime: {api, store, sync},
   imagePicker,
 }: PropertySaverOptions): PropertySaver {
   const uploadedPathsByUri = new Map<string, string>();
@@ -65,7 +67,13 @@ export function createPropertySaver({
 
   /** An attempt whose response was lost may have saved another code, which a repeated POST leaves in place. */
   function correctGateCode(gateCode: string): void {
-    if ([...sentGateCodes].some(code => code !== '' && code !== gateCode)) {
+    const hasSentOtherCode = [...sentGateCodes].some(
+      code => code !== '' && code !== gateCode,
+    );
+    const cachedCode = store.get(gateCodesAtom)[propertyId]?.code ?? '';
+    const isCodeConfirmed =
+      !store.get(hasRefreshFailedAtom) && cachedCode === gateCode;
+    if (hasSentOtherCode && !isCodeConfirmed) {
       sync.enqueueEdit({
         propertyId,
         newCode: gateCode,

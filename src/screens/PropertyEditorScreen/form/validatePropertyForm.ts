@@ -68,6 +68,7 @@ export function validatePropertyForm(
   deliveryArea: DeliveryArea | null,
 ): Record<TextFieldName, string | undefined> {
   const {latitude, longitude} = values;
+  const areaMessage = validateDeliveryArea(parsePosition(values), deliveryArea);
   return {
     name: validateName(values.name),
     gateCode: validateGateCode(values.gateCode),
@@ -75,9 +76,9 @@ export function validatePropertyForm(
     city: validateText(values.city, MAX_LENGTHS.city),
     postcode: validateText(values.postcode, MAX_LENGTHS.postcode),
     latitude:
-      validateCoordinate(latitude, longitude, MAX_LATITUDE) ??
-      validateDeliveryArea(parsePosition(values), deliveryArea),
-    longitude: validateCoordinate(longitude, latitude, MAX_LONGITUDE),
+      validateCoordinate(latitude, longitude, MAX_LATITUDE) ?? areaMessage,
+    longitude:
+      validateCoordinate(longitude, latitude, MAX_LONGITUDE) ?? areaMessage,
     notes: validateText(
       values.notes.replace(/[\t\n\r]/g, ' '),
       MAX_LENGTHS.notes,
