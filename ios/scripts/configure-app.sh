@@ -5,8 +5,11 @@ set -eu
 repository_root="$SRCROOT/.."
 env_file="${ENVFILE:-.env}"
 
+# react-native-config uses the last assignment of a variable.
+api_url_line=$(cd "$repository_root" && grep -Es '^(export +)?API_URL *=' "$env_file" | tail -n 1)
+
 if [ "$CONFIGURATION" = Release ] &&
-  ! (cd "$repository_root" && grep -Eqs "^(export +)?API_URL *= *[\"']?https://" "$env_file"); then
+  ! printf '%s\n' "$api_url_line" | grep -Eq "^[^=]+= *[\"']?https://"; then
   echo "error: API_URL in $env_file must start with https:// in a release build" >&2
   exit 1
 fi

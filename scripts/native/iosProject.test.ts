@@ -165,7 +165,8 @@ describe('configure-app.sh', () => {
     ['Debug', 'API_URL='],
     ['Release', 'API_URL=https://gatebook.test'],
     ['Release', 'API_URL="https://gatebook.test"'],
-  ])('accepts a %s build with %s', (configuration, line) => {
+    ['Release', 'API_URL=\nAPI_URL=https://gatebook.test'],
+  ])('accepts a %s build with %j', (configuration, line) => {
     expect(runBuildPhase(configuration, line).status).toBe(0);
   });
 
@@ -173,7 +174,8 @@ describe('configure-app.sh', () => {
     'API_URL=',
     'API_URL=http://gatebook.test',
     '# API_URL=https://gatebook.test',
-  ])('fails a Release build with %s', line => {
+    'API_URL=https://gatebook.test\nAPI_URL=',
+  ])('fails a Release build with %j', line => {
     expect(runBuildPhase('Release', line)).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('must start with https://'),
