@@ -1,3 +1,4 @@
+import {mkdir, moveFile} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {openCropper} from 'react-native-image-crop-picker';
 
@@ -6,7 +7,19 @@ import type {
   ImagePickResult,
 } from '@/services/ImagePicker';
 
+import {CROP_DIRECTORY} from './directories';
 import {limitImageSize, type ImageSize} from './imageSize';
+
+/**
+ * Returns the new URI. On Android the cropper writes to external storage,
+ * which neither the system nor a sign out clears.
+ */
+async function moveToCropDirectory(sourcePath: string): Promise<string> {
+  const targetPath = `${CROP_DIRECTORY}/${sourcePath.split('/').pop()}`;
+  await mkdir(CROP_DIRECTORY);
+  await moveFile(sourcePath, targetPath);
+  return `file://${targetPath}`;
+}
 
 /** The cropper's output is always JPEG, also for a PNG or HEIC source. */
 export async function cropImage(
@@ -28,8 +41,7 @@ export async function cropImage(
       compressImageMaxHeight: maxSidePx,
       compressImageQuality: quality,
     });
-    // iOS returns a path and Android a URI.
-    const uri = path.startsWith('file://') ? path : `file://${path}`;
+    const uri = await moveToCropDirectory(path);
     return {status: 'picked', image: {uri, width, height, byteCount: size}};
   } catch (error) {
     switch ((error as {code?: string}).code) {

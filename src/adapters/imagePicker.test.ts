@@ -1,3 +1,4 @@
+import {moveFile} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {openCropper} from 'react-native-image-crop-picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
@@ -6,6 +7,11 @@ import {request} from 'react-native-permissions';
 import {createImagePicker} from './imagePicker';
 
 jest.mock('./imageCompressor', () => ({}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+}));
 jest.mock('react-native-image-crop-picker', () => ({openCropper: jest.fn()}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -19,7 +25,7 @@ const OPTIONS = {maxSidePx: 2000, quality: 0.8};
 const PHOTO = {assets: [{uri: 'file:///a.heic', width: 4000, height: 3000}]};
 const CROP = {width: 1800, height: 1200, size: 900_000};
 const IMAGE = {
-  uri: 'file:///crop.jpg',
+  uri: 'file:///caches/map-crops/crop.jpg',
   width: 1800,
   height: 1200,
   byteCount: 900_000,
@@ -81,7 +87,10 @@ describe('on iOS', () => {
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
-    openCropper.mockResolvedValue({...CROP, path: 'file:///crop.jpg'});
+    openCropper.mockResolvedValue({
+      ...CROP,
+      path: 'file:///external/Pictures/crop.jpg',
+    });
   });
 
   it('opens the camera without a permission prompt', async () => {
@@ -90,6 +99,15 @@ describe('on Android', () => {
       image: IMAGE,
     });
     expect(request).not.toHaveBeenCalled();
+  });
+
+  it('moves the crop out of external storage', async () => {
+    await pickImage('gallery', OPTIONS);
+
+    expect(moveFile).toHaveBeenCalledWith(
+      'file:///external/Pictures/crop.jpg',
+      '/caches/map-crops/crop.jpg',
+    );
   });
 
   it('limits a free-form crop without fixing its size', async () => {
@@ -143,7 +161,7 @@ describe('on Android', () => {
 
 it('creates a JPEG upload part from the URI', async () => {
   expect(await createUploadPart(IMAGE)).toEqual({
-    uri: 'file:///crop.jpg',
+    uri: IMAGE.uri,
     name: 'map.jpg',
     type: 'image/jpeg',
   });

@@ -176,3 +176,11 @@ it('deletes all maps, partial transfers and cached images', async () => {
   expect(FastImage.clearDiskCache).toHaveBeenCalled();
   expect(FastImage.clearMemoryCache).toHaveBeenCalled();
 });
+
+it("deletes a manager's cropped images with the maps", async () => {
+  mockPaths.add('/caches/map-crops/crop.jpg');
+
+  await storage.deleteAllFiles();
+
+  expect([...mockPaths]).toEqual([]);
+});

@@ -1,6 +1,4 @@
 import {
-  CachesDirectoryPath,
-  DocumentDirectoryPath,
   exists,
   mkdir,
   moveFile,
@@ -11,11 +9,8 @@ import FastImage from 'react-native-fast-image';
 
 import type {MapFile, MapFileStorage} from '@/services/maps';
 
+import {CROP_DIRECTORY, DOWNLOAD_DIRECTORY, MAP_DIRECTORY} from './directories';
 import {downloadImage} from './fileDownload';
-
-const MAP_DIRECTORY = `${DocumentDirectoryPath}/maps`;
-/** Holds transfers in progress, so that MAP_DIRECTORY has complete files only. */
-const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/map-downloads`;
 
 function toMapFile(name: string): MapFile {
   return {name, uri: `file://${MAP_DIRECTORY}/${encodeURIComponent(name)}`};
@@ -61,6 +56,7 @@ export function createMapFileStorage(): MapFileStorage {
       await Promise.all([
         deleteIfExists(MAP_DIRECTORY),
         deleteIfExists(DOWNLOAD_DIRECTORY),
+        deleteIfExists(CROP_DIRECTORY),
         FastImage.clearMemoryCache(),
         FastImage.clearDiskCache(),
       ]);
