@@ -17,7 +17,10 @@ interface PropertyCache {
 
 interface GateCodeCache {
   cursor: number | null;
-  /** By propertyId. */
+  /**
+   * By propertyId. A deleted property's record stays, unlisted, or a late
+   * response would add an older version in its place.
+   */
   gateCodes: Readonly<Record<string, GateCode>>;
 }
 

@@ -57,15 +57,6 @@ export function applyGateCodeList(store: JotaiStore, list: GateCodeList): void {
   }
 }
 
-function removeGateCodes(store: JotaiStore, propertyIds: string[]): void {
-  const cache = store.get(gateCodeCacheAtom);
-  if (propertyIds.some(propertyId => propertyId in cache.gateCodes)) {
-    const gateCodes = {...cache.gateCodes};
-    propertyIds.forEach(propertyId => delete gateCodes[propertyId]);
-    store.set(gateCodeCacheAtom, {...cache, gateCodes});
-  }
-}
-
 export function applyPropertyList(store: JotaiStore, list: PropertyList): void {
   const {cursor} = store.get(propertyCacheAtom);
   if (isEmptyUpdate(cursor, list.properties.length)) {
@@ -84,13 +75,12 @@ export function applyPropertyList(store: JotaiStore, list: PropertyList): void {
     }
   }
 
-  // The cursor is written last, so a crash in between repeats these steps.
+  // The cursor is written last, so a crash in between repeats this step.
   for (const propertyId of Object.keys(store.get(pendingEditsAtom))) {
     if (!(propertyId in propertiesById)) {
       dropEdit(store, propertyId, deletedNames.get(propertyId) ?? null);
     }
   }
-  removeGateCodes(store, [...deletedNames.keys()]);
   store.set(propertyCacheAtom, {
     cursor: list.cursor,
     properties: sortProperties(Object.values(propertiesById)),

@@ -53,12 +53,21 @@ describe('the cache', () => {
     );
   });
 
-  it('removes a deleted property and its gate code', async () => {
+  it('removes a deleted property', async () => {
     const {device, fakeStore, propertyId} = await setUpSyncedDevice();
     fakeStore.deleteProperty(propertyId);
     await flushPromises();
     expect(device.read(propertiesAtom)).toEqual([]);
-    expect(device.read(gateCodesAtom)).toEqual({});
+  });
+
+  it('does not lower the version of a deleted property on a late response', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    device.network.setFault('delayedResponse', {route: 'PUT'});
+    await device.saveGateCode(propertyId, '#4444');
+    fakeStore.setGateCode(propertyId, '#5555');
+    fakeStore.deleteProperty(propertyId);
+    await advanceTime(1_000);
+    expect(device.getGateCode(propertyId).version).toBe(5);
   });
 
   it("keeps an event's v4 when a poll's v3 arrives after it", async () => {
