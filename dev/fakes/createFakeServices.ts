@@ -47,17 +47,20 @@ export interface FakeServices extends Services {
   crashReporter: FakeCrashReporter;
 }
 
-type Overrides = Partial<Omit<Services, 'transport'>>;
+type Options = Partial<Services> & {transport: Transport};
+
+/** An overridden service has the type of its override. */
+type WithOverrides<T> = Omit<FakeServices, Exclude<keyof T, 'transport'>> &
+  Omit<T, 'transport'>;
 
 /**
  * One device. transport is wrapped in the device's own FakeNetwork. A second
  * runtime on the same services is a relaunch of the app.
  */
-export function createFakeServices<T extends Overrides>({
+export function createFakeServices<T extends Options>({
   transport,
   ...overrides
-}: T & {transport: Transport}): Omit<FakeServices, keyof T & keyof Overrides> &
-  Omit<T, 'transport'> {
+}: T): WithOverrides<T> {
   const network = createFakeNetwork(transport);
   const services: FakeServices = {
     config: {apiUrl: FAKE_API_URL, appVersion: '1.0.0'},
