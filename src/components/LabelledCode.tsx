@@ -5,6 +5,9 @@ import {describeGateCode} from '@/utils/gateCode';
 
 import {AppText} from './AppText';
 
+/** Moves a code with spaces to the next line whole. */
+const NO_BREAK_SPACE = '\u00a0';
+
 interface LabelledCodeProps {
   label: string;
   code: string | null;
@@ -23,7 +26,10 @@ export function LabelledCode({
       variant="secondary"
       aria-label={`${label} ${spokenText}`}
       className={className}>
-      {label} <Text className={code ? 'font-code' : undefined}>{text}</Text>
+      {label}{' '}
+      <Text className={code ? 'font-code' : undefined}>
+        {text.replaceAll(' ', NO_BREAK_SPACE)}
+      </Text>
     </AppText>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -22,8 +22,14 @@ const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = {duration: 240, easing: Easing.out(Easing.cubic)};
 
+interface SheetProps {
+  children: ReactNode;
+  /** Stays visible above the keyboard while children scroll. */
+  footer?: ReactNode;
+}
+
 /** Root of a transparent modal route. A backdrop tap or a drag of the handle goes back. */
-export function Sheet({children}: PropsWithChildren): ReactElement {
+export function Sheet({children, footer}: SheetProps): ReactElement {
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
@@ -67,7 +73,8 @@ export function Sheet({children}: PropsWithChildren): ReactElement {
         <Animated.View style={[styles.shrink, slideStyle]}>
           <View
             role="dialog"
-            className="shrink rounded-t-sheet bg-surface-elevated">
+            className="shrink rounded-t-sheet bg-surface-elevated"
+            style={{paddingBottom}}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="h-8 items-center pt-2.5">
                 <View className="h-[5px] w-10 rounded-full bg-border" />
@@ -76,10 +83,9 @@ export function Sheet({children}: PropsWithChildren): ReactElement {
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}>
-              <View className="gap-3.5 px-5" style={{paddingBottom}}>
-                {children}
-              </View>
+              <View className="gap-3.5 px-5">{children}</View>
             </ScrollView>
+            {footer && <View className="px-5 pt-2">{footer}</View>}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

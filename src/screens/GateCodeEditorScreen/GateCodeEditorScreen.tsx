@@ -1,6 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
@@ -68,27 +69,32 @@ export function GateCodeEditorScreen({
 
   const resumeEditing = (): void => setStep('edit');
 
+  const editorButtons = (
+    <ButtonRow hasEqualWidths>
+      <Button variant="secondary" label="Cancel" onPress={closeEditor} />
+      <Button label="Save" isDisabled={!canSave} onPress={submitCode} />
+    </ButtonRow>
+  );
+
   return (
-    <Sheet>
+    <Sheet footer={step === 'edit' && editorButtons}>
       {step === 'edit' && (
         <>
           <SheetHeader title="Edit gate code" subtitle={propertyName} />
-          <GateCodeInput
-            code={code}
-            errorMessage={errorMessage}
-            onChange={setCode}
-            onSubmit={submitCode}
-          />
-          {record?.previousCode && (
-            <PreviousCodeRow
-              previousCode={record.previousCode}
-              onUse={setCode}
+          <View>
+            <GateCodeInput
+              code={code}
+              errorMessage={errorMessage}
+              onChange={setCode}
+              onSubmit={submitCode}
             />
-          )}
-          <ButtonRow hasEqualWidths>
-            <Button variant="secondary" label="Cancel" onPress={closeEditor} />
-            <Button label="Save" isDisabled={!canSave} onPress={submitCode} />
-          </ButtonRow>
+            {record?.previousCode && (
+              <PreviousCodeRow
+                previousCode={record.previousCode}
+                onUse={setCode}
+              />
+            )}
+          </View>
         </>
       )}
       {step === 'confirmClear' && (

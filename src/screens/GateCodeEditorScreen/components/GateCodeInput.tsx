@@ -54,7 +54,7 @@ export function GateCodeInput({
   };
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 pb-1">
       <CodeField
         ref={inputRef}
         label="Gate code"

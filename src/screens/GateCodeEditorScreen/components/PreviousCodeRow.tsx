@@ -16,7 +16,7 @@ export function PreviousCodeRow({
   onUse,
 }: PreviousCodeRowProps): ReactElement {
   return (
-    <View className="-my-3 flex-row items-center gap-2">
+    <View className="flex-row items-center gap-2">
       <Icon icon={History} color="foregroundSecondary" size={17} />
       <LabelledCode
         label="Previous code"
