@@ -27,7 +27,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   errorMessage,
-  isInvalid = errorMessage !== undefined,
+  isInvalid = false,
   leading,
   trailing,
   className,
@@ -52,7 +52,7 @@ export function TextField({
           'flex-row items-center gap-2.5 rounded-control border-2 border-surface bg-surface pl-3.5',
           trailing ? 'pr-0.5' : 'pr-3.5',
           isFocused && 'border-primary',
-          isInvalid && 'border-danger-text',
+          (isInvalid || errorMessage !== undefined) && 'border-danger-text',
         )}>
         {leading}
         <TextInput

@@ -1,16 +1,15 @@
 import {useMutation} from '@tanstack/react-query';
 import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
 import {lockedUntilAtom} from '@/atoms/unlockAttempts';
 import {Button} from '@/components/Button';
-import {CodeField} from '@/components/CodeField';
 import {ErrorBanner} from '@/components/ErrorBanner';
+import {UnlockCodeField} from '@/components/UnlockCodeField';
 import {useCountdownSeconds} from '@/hooks/useCountdownSeconds';
 import {useRuntime} from '@/hooks/useRuntime';
-import {validateAccessCode} from '@/utils/accessCode';
 
 import {getUnlockErrorMessage} from '../getUnlockErrorMessage';
 
@@ -23,11 +22,6 @@ export function UnlockForm(): ReactElement {
     mutationFn: (code: string) => session.unlock(code),
   });
   const {control, handleSubmit} = useForm({defaultValues: {code: ''}});
-  const {field, fieldState} = useController({
-    control,
-    name: 'code',
-    rules: {validate: validateAccessCode},
-  });
 
   const submitCode = handleSubmit(({code}) => {
     if (!isLocked && !unlockMutation.isPending) {
@@ -35,34 +29,30 @@ export function UnlockForm(): ReactElement {
     }
   });
 
-  const changeCode = (code: string): void => {
-    field.onChange(code);
+  const clearRequestError = (): void => {
     if (unlockMutation.isError && !isLocked) {
       unlockMutation.reset();
     }
   };
 
   const errorMessage =
-    fieldState.error?.message ??
-    (unlockMutation.error && getUnlockErrorMessage(unlockMutation.error));
+    unlockMutation.error && getUnlockErrorMessage(unlockMutation.error);
 
   return (
     <View className="gap-5">
       <View className="gap-2.5">
-        <CodeField
-          ref={field.ref}
+        <UnlockCodeField
+          control={control}
           label="Store access code"
-          value={field.value}
-          onChangeText={changeCode}
+          onChangeText={clearRequestError}
           onSubmitEditing={() => submitCode()}
           hint={
             errorMessage
               ? undefined
               : '6 to 12 letters and digits. Ask your manager.'
           }
-          isInvalid={errorMessage !== null}
+          isInvalid={unlockMutation.isError}
           autoFocus
-          returnKeyType="go"
           submitBehavior="submit"
           className="text-[20px] tracking-[3px]"
         />
