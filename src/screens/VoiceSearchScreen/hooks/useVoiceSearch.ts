@@ -71,8 +71,11 @@ export function useVoiceSearch(): VoiceSearch {
     const result = await recognizeSpeech(speechRecognizer, {
       contextualStrings: getContextualStrings(store.get(propertiesAtom)),
       signal,
-      onTranscriptChange: transcript =>
-        setState({step: 'listening', transcript}),
+      onTranscriptChange: transcript => {
+        setState({step: 'listening', transcript});
+        // Builds the index while the driver is still speaking.
+        store.get(voiceIndexAtom);
+      },
     });
     if (result.status === 'failed') {
       setState({step: 'failed', failure: result.errorKind});
