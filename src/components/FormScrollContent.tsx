@@ -17,13 +17,24 @@ import {getRevealOffset} from '@/utils/getRevealOffset';
 
 import {ScrollContent} from './ScrollContent';
 
-const FocusedInputContext = createContext<(input: HostInstance | null) => void>(
-  () => {},
-);
+interface FormScroller {
+  revealView(view: HostInstance | null): void;
+  setFocusedInput(input: HostInstance | null): void;
+}
+
+const FormScrollerContext = createContext<FormScroller>({
+  revealView: () => {},
+  setFocusedInput: () => {},
+});
+
+/** Returns a function that scrolls the enclosing FormScrollContent to a view, once. */
+export function useRevealView(): FormScroller['revealView'] {
+  return useContext(FormScrollerContext).revealView;
+}
 
 /** Returns the props that keep a text input visible in its FormScrollContent while it has focus. */
 export function useRevealOnFocus(): Pick<TextInputProps, 'onFocus' | 'onBlur'> {
-  const setFocusedInput = useContext(FocusedInputContext);
+  const {setFocusedInput} = useContext(FormScrollerContext);
   return {
     onFocus: event => setFocusedInput(event.currentTarget),
     onBlur: () => setFocusedInput(null),
@@ -45,24 +56,21 @@ export function FormScrollContent({
   const focusedInputRef = useRef<HostInstance | null>(null);
   const viewportRef = useRef({top: 0, height: 0});
 
-  const revealFocusedInput = (): void => {
+  const revealView = (view: HostInstance | null): void => {
     if (contentRef.current === null || viewportRef.current.height === 0) {
       return;
     }
-    focusedInputRef.current?.measureLayout(
-      contentRef.current,
-      (_left, top, _width, height) => {
-        const offset = getRevealOffset({top, height}, viewportRef.current);
-        if (offset !== viewportRef.current.top) {
-          scrollViewRef.current?.scrollTo({y: offset, animated: false});
-        }
-      },
-    );
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = getRevealOffset({top, height}, viewportRef.current);
+      if (offset !== viewportRef.current.top) {
+        scrollViewRef.current?.scrollTo({y: offset, animated: false});
+      }
+    });
   };
 
   const setFocusedInput = (input: HostInstance | null): void => {
     focusedInputRef.current = input;
-    revealFocusedInput();
+    revealView(input);
   };
 
   return (
@@ -74,15 +82,15 @@ export function FormScrollContent({
       }}
       onLayout={({nativeEvent}) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        revealFocusedInput();
+        revealView(focusedInputRef.current);
       }}>
       <View
         ref={contentRef}
         collapsable={false}
         className={mergeClasses('gap-3.5', className)}>
-        <FocusedInputContext value={setFocusedInput}>
+        <FormScrollerContext value={{revealView, setFocusedInput}}>
           {children}
-        </FocusedInputContext>
+        </FormScrollerContext>
       </View>
     </ScrollContent>
   );

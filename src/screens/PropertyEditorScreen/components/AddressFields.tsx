@@ -13,6 +13,7 @@ import {useDuplicateProperty} from '../hooks/useDuplicateProperty';
 import {FieldError} from './FieldError';
 import {LookupResult} from './LookupResult';
 import {PropertyTextField} from './PropertyTextField';
+import {RevealedView} from './RevealedView';
 import {WarningBanner} from './WarningBanner';
 
 export function AddressFields({
@@ -53,7 +54,12 @@ export function AddressFields({
           <FieldError message={errors.street.message} />
         )}
         {lookup.matches && (
-          <LookupResult matches={lookup.matches} onSelect={lookup.applyMatch} />
+          <RevealedView>
+            <LookupResult
+              matches={lookup.matches}
+              onSelect={lookup.applyMatch}
+            />
+          </RevealedView>
         )}
         {duplicateProperty && (
           <WarningBanner

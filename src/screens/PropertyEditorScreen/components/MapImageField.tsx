@@ -19,6 +19,7 @@ import type {PropertyFormValues} from '../form/propertyFormValues';
 import type {MapImagePicker, PickFailure} from '../hooks/useMapImagePicker';
 import {useSetFormValues} from '../hooks/useSetFormValues';
 import {MapImagePreview} from './MapImagePreview';
+import {RevealedView} from './RevealedView';
 
 const FAILURE_MESSAGES: Record<PickFailure, string> = {
   permissionDenied:
@@ -85,12 +86,14 @@ export function MapImageField({
         )}
       </FieldRow>
       {failure && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          message={FAILURE_MESSAGES[failure]}
-          action={failure === 'permissionDenied' ? settingsAction : undefined}
-        />
+        <RevealedView>
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            message={FAILURE_MESSAGES[failure]}
+            action={failure === 'permissionDenied' ? settingsAction : undefined}
+          />
+        </RevealedView>
       )}
     </Section>
   );

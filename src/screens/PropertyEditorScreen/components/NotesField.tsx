@@ -38,7 +38,7 @@ export function NotesField(): ReactElement {
         multiline
         autoCorrect
         textAlignVertical="top"
-        className="h-28 py-3.5"
+        className="h-36 py-3.5 leading-6"
       />
     </View>
   );
