@@ -68,7 +68,11 @@ function runProcesses(apiHost: string): Promise<unknown> {
       new LogOutput({logger}),
       new LogExit({logger}),
       new KillOnSignal({process}),
-      new KillOthers({logger, conditions: ['failure', 'success']}),
+      new KillOthers({
+        logger,
+        conditions: ['failure', 'success'],
+        killSignal: 'SIGTERM',
+      }),
     ],
     // Always SIGTERM: Ctrl-C already reaches the API, and a second SIGINT aborts its shutdown.
     kill: pid => treeKill(pid, 'SIGTERM'),

@@ -65,7 +65,7 @@ export async function captureScreen(
   }
 }
 
-/** Stops the page's timers, to hold a state that would otherwise time out. */
+/** Holds a state that would time out. A timer set earlier stops only if it followed clock.install. */
 export async function pauseTimers({page}: Phone): Promise<void> {
   await page.clock.setFixedTime(Date.now());
   await page.clock.pauseAt(await page.evaluate(() => Date.now()));

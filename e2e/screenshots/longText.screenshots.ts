@@ -28,7 +28,7 @@ test('long-detail, long-notes, long-map-full-screen', async ({
   await captureScreen(phone, 'long-detail');
 
   await phone
-    .getText(/^The visitor gate/)
+    .getText(LONG_PROPERTY.notes!)
     .evaluate(notes => notes.scrollIntoView());
   await captureScreen(phone, 'long-notes');
 

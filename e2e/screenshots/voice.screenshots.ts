@@ -16,6 +16,7 @@ test('voice-disclosure, voice-permission-denied', async ({
 });
 
 test('voice-listening', async ({driverPhone: phone}) => {
+  await phone.page.clock.install();
   await phone.updateSettings({voicePermission: 'granted', transcript: ''});
   await phone.getButton('Say an address').click();
   await expect(phone.getButton('Cancel')).toBeInViewport({ratio: 1});
