@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import * as addressText from '@/utils/formatAddress';
 
 import {openSampleCourt} from '../../../dev/testing/gateCodeSteps';
-import {pressButton} from '../../../dev/testing/renderApp';
+import {createTestApp, pressButton} from '../../../dev/testing/renderApp';
 
 const renderError = new Error('Render failed');
 
@@ -21,6 +21,18 @@ it('reports a render error', async () => {
   const app = await crashPropertyDetail();
 
   expect(app.services.crashReporter.errors).toEqual([renderError]);
+});
+
+it('appears when the stored data cannot be read at launch', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = createTestApp();
+  app.services.preferenceStorage.getItem = () => {
+    throw new Error('Storage is unavailable');
+  };
+
+  await app.launch();
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
 it('leads back to the list', async () => {

@@ -8,9 +8,13 @@ import {BottomBar} from '@/components/BottomBar';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {ScrollContent} from '@/components/ScrollContent';
+import {ThemeRoot} from '@/components/ThemeRoot';
 import {useServices} from '@/services/ServicesContext';
 
-/** Replaces the navigator after a render error, so it uses no navigation hook. */
+/**
+ * Replaces the app after a render error, so it uses neither navigation nor stored
+ * data. On a phone the system color scheme still holds the user's theme.
+ */
 export function CrashScreen({onRestart}: {onRestart(): void}): ReactElement {
   const {systemUi} = useServices();
   const {top} = useSafeAreaInsets();
@@ -19,18 +23,25 @@ export function CrashScreen({onRestart}: {onRestart(): void}): ReactElement {
   useEffect(() => systemUi.hideLaunchScreen(), [systemUi]);
 
   return (
-    <View className="flex-1" style={{paddingTop: top}}>
-      <ScrollContent>
-        <EmptyState
-          icon={TriangleAlert}
-          tone="warning"
-          title="Something went wrong"
-          message="Your gate codes and any unsent changes are still on this phone."
-        />
-      </ScrollContent>
-      <BottomBar>
-        <Button label="Restart Gatebook" icon={RefreshCw} onPress={onRestart} />
-      </BottomBar>
-    </View>
+    <ThemeRoot preference="system">
+      {' '}
+      <View className="flex-1" style={{paddingTop: top}}>
+        <ScrollContent>
+          <EmptyState
+            icon={TriangleAlert}
+            tone="warning"
+            title="Something went wrong"
+            message="Your gate codes and any unsent changes are still on this phone."
+          />
+        </ScrollContent>
+        <BottomBar>
+          <Button
+            label="Restart Gatebook"
+            icon={RefreshCw}
+            onPress={onRestart}
+          />
+        </BottomBar>
+      </View>
+    </ThemeRoot>
   );
 }
