@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 
 import * as gateCodeText from '@/utils/gateCode';
 
@@ -77,6 +78,22 @@ it('edits a code from its row', async () => {
   await saveFromRow('#9999');
 
   expect(app.store.getGateCode(app.court.id).code).toBe('#9999');
+});
+
+it('opens the editor only after the search keyboard has hidden', async () => {
+  await openGateCodes();
+  const keyboardEvent = {endCoordinates: {screenY: 500}};
+  await runEvent(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent),
+  );
+
+  await pressButton(/Sample Court/);
+  expect(screen.queryByText('Edit gate code')).not.toBeOnTheScreen();
+
+  await runEvent(() =>
+    DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent),
+  );
+  expect(screen.getByText('Edit gate code')).toBeOnTheScreen();
 });
 
 it("shows the server's code beside a pending one", async () => {

@@ -14,6 +14,7 @@ import {UpdatedTime} from '@/components/UpdatedTime';
 import {useGateCode} from '@/hooks/useGateCode';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {mergeClasses} from '@/theme/mergeClasses';
+import {runAfterKeyboardHides} from '@/utils/runAfterKeyboardHides';
 
 /** A longer code gets a line of its own. */
 const MAX_INLINE_CODE_LENGTH = 9;
@@ -44,7 +45,11 @@ export const GateCodeRow = memo(function GateCodeRowView({
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate(routeName, {propertyId: property.id})}
+      onPress={() =>
+        runAfterKeyboardHides(() =>
+          navigation.navigate(routeName, {propertyId: property.id}),
+        )
+      }
       className={mergeClasses(
         'min-h-[76px] border-b border-border py-3 active:opacity-60',
         isStacked ? 'items-start gap-2' : 'flex-row items-center gap-3',
