@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
@@ -8,7 +9,11 @@ const MIN_BOTTOM_PADDING = 12;
 export function useBottomPadding(): number {
   const {bottom} = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  return isKeyboardVisible
-    ? MIN_BOTTOM_PADDING
+  if (isKeyboardVisible) {
+    return MIN_BOTTOM_PADDING;
+  }
+  // The iOS inset includes a margin; Android's ends at the navigation bar.
+  return Platform.OS === 'android'
+    ? bottom + MIN_BOTTOM_PADDING
     : Math.max(bottom, MIN_BOTTOM_PADDING);
 }
