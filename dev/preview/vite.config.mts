@@ -3,6 +3,8 @@ import path from 'node:path';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
 
+import {compileWorklets} from './compileWorklets.mts';
+
 const REPOSITORY_ROOT = path.join(import.meta.dirname, '../..');
 
 // The .web.* extensions select the libraries' own web files.
@@ -21,6 +23,7 @@ const moduleTypes = {'.js': 'jsx'} as const;
 
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
+  plugins: [compileWorklets()],
   define: {__DEV__: String(mode !== 'production'), global: 'globalThis'},
   server: {
     host: '127.0.0.1',

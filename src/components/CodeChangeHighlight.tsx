@@ -38,10 +38,7 @@ export function CodeChangeHighlight({
     previous.current = {propertyId, code};
   }, [propertyId, code, opacity]);
 
-  const fadeStyle = useAnimatedStyle(
-    () => ({opacity: opacity.get()}),
-    [opacity],
-  );
+  const fadeStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
 
   return (
     <Animated.View

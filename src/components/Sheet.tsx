@@ -53,10 +53,9 @@ export function Sheet({children, footer}: SheetProps): ReactElement {
       }
     },
   });
-  const slideStyle = useAnimatedStyle(
-    () => ({transform: [{translateY: offset.get()}]}),
-    [offset],
-  );
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: offset.get()}],
+  }));
 
   return (
     <View

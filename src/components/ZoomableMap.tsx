@@ -63,7 +63,7 @@ export function ZoomableMap({
         {scale: transform.zoom * fitScale},
       ],
     };
-  }, [zoom, x, y, layout, fitScale, isMeasured]);
+  });
 
   const handleLayout = ({nativeEvent}: LayoutChangeEvent): void => {
     const {width, height} = nativeEvent.layout;

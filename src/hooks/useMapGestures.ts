@@ -55,7 +55,6 @@ export function useMapGestures(
         scheduleOnRN(setIsZoomed, current);
       }
     },
-    [zoom],
   );
 
   const getTransform = (): MapTransform => {

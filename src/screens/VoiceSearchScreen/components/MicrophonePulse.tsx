@@ -20,10 +20,9 @@ export function MicrophonePulse(): ReactElement {
     return () => cancelAnimation(scale);
   }, [scale]);
 
-  const pulseStyle = useAnimatedStyle(
-    () => ({transform: [{scale: scale.get()}]}),
-    [scale],
-  );
+  const pulseStyle = useAnimatedStyle(() => ({
+    transform: [{scale: scale.get()}],
+  }));
 
   return (
     <View className="h-[164px] w-[164px] items-center justify-center">
