@@ -6,7 +6,7 @@ import pytest
 from PIL import Image
 
 from tests.support.api import get_error, get_field_error
-from tests.support.data import build_image
+from tests.support.data import build_image, encode_image
 
 
 def build_png_with_declared_size(width, height):
@@ -16,7 +16,7 @@ def build_png_with_declared_size(width, height):
     return content[:12] + header_chunk + struct.pack(">I", zlib.crc32(header_chunk)) + content[33:]
 
 
-def truncate(content):
+def truncate_content(content):
     return content[: len(content) * 3 // 4]
 
 
@@ -27,6 +27,8 @@ VALID_IMAGES = {
         build_image("MPO", save_all=True, append_images=[Image.new("RGB", (8, 8))]),
         "image/jpeg",
     ),
+    "cmyk jpeg": (encode_image(Image.new("CMYK", (8, 8)), "JPEG"), "image/jpeg"),
+    "palette png": (encode_image(Image.new("P", (8, 8)), "PNG", transparency=0), "image/png"),
     "png": (build_image("PNG"), "image/png"),
     "2000 px": (build_image("PNG", (2000, 10)), "image/png"),
     "1.5 MB": (build_image("JPEG").ljust(1536 * 1024, b"\0"), "image/jpeg"),
@@ -36,8 +38,8 @@ INVALID_IMAGES = {
     "empty": (b"", 415, "not a JPEG or PNG"),
     "text": (b"<svg></svg>", 415, "not a JPEG or PNG"),
     "gif": (build_image("GIF"), 415, "not a JPEG or PNG"),
-    "truncated jpeg": (truncate(build_image("JPEG", (200, 200))), 422, "truncated"),
-    "truncated png": (truncate(build_image("PNG")), 422, "truncated"),
+    "truncated jpeg": (truncate_content(build_image("JPEG", (200, 200))), 422, "truncated"),
+    "truncated png": (truncate_content(build_image("PNG")), 422, "truncated"),
     "too wide": (build_image("PNG", (2001, 10)), 422, "2001 x 10 px"),
     "too tall": (build_image("JPEG", (10, 2001)), 422, "10 x 2001 px"),
     "over 1.5 MB": (build_image("JPEG").ljust(1536 * 1024 + 1, b"\0"), 422, "1572865 bytes"),

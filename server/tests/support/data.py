@@ -41,10 +41,14 @@ def build_property(**overrides):
     return {"id": str(uuid4())} | fields | overrides
 
 
-def build_image(image_format="PNG", size=(40, 30), **save_options):
+def encode_image(image, image_format, **save_options):
     buffer = BytesIO()
-    Image.effect_noise(size, 64).convert("RGB").save(buffer, image_format, **save_options)
+    image.save(buffer, image_format, **save_options)
     return buffer.getvalue()
+
+
+def build_image(image_format="PNG", size=(40, 30), **save_options):
+    return encode_image(Image.effect_noise(size, 64).convert("RGB"), image_format, **save_options)
 
 
 def build_s3_settings(data_directory, endpoint_url, bucket):

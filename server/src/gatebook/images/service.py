@@ -9,7 +9,7 @@ from gatebook.database import Database
 from gatebook.errors import ApiError, ErrorCode
 from gatebook.images.models import ImageRow
 from gatebook.images.storage import ImageStorage
-from gatebook.images.validation import validate_image
+from gatebook.images.validation import prepare_image
 from gatebook.stores.models import StoreRow
 
 
@@ -22,7 +22,7 @@ def store_image(
 ) -> str:
     """Validate and store an upload, and return its new path."""
     verify_session(database, claims)
-    image_type = validate_image(content, declared_media_type)
+    content, image_type = prepare_image(content, declared_media_type)
     path = f"{uuid4().hex}.{image_type.extension}"
     # The row comes first: pruning removes a row whose write failed, but finds no file without one.
     with database.begin_write() as session:
