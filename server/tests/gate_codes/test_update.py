@@ -28,7 +28,9 @@ def test_first_save_creates_version_1(driver, property_id):
     }
 
 
-@pytest.mark.parametrize("code", ["009", "*15150", "2580#", "KEY 1937", "a  b", "é" * 20, ""])
+@pytest.mark.parametrize(
+    "code", ["009", "*15150", "2580#", "KEY 1937", "a  b", "é" * 20, "🔑" * 20, "1\u00a02", ""]
+)
 def test_code_is_stored_unchanged(driver, property_id, code):
     driver.save_gate_code(property_id, code, 0)
 
@@ -45,6 +47,13 @@ def test_invalid_code_returns_422_and_saves_nothing(driver, property_id, code):
 
     assert get_field_error(response) == (422, "code")
     assert driver.list_gate_codes() == []
+
+
+@pytest.mark.parametrize("character", ["\u200b", "\u202e", "\ufeff", "\u2028", "\u2029"], ids=ascii)
+def test_code_with_invisible_character_returns_422(driver, property_id, character):
+    response = driver.save_gate_code(property_id, f"12{character}34", 0)
+
+    assert get_field_error(response) == (422, "code")
 
 
 @pytest.mark.parametrize("base_version", [-1, 2**63, "0", 0.5, False, None])

@@ -1,13 +1,30 @@
+import unicodedata
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
 
 from gatebook.errors import ErrorCode
-from gatebook.schemas import MAX_SAFE_INTEGER, RequestModel, ResponseModel, SingleLine
+from gatebook.schemas import MAX_SAFE_INTEGER, RequestModel, ResponseModel
 
-GateCodeText = Annotated[str, Field(max_length=20, repr=False), SingleLine]
+# Control, format, line separator and paragraph separator. The app refuses the same categories.
+_HIDDEN_CATEGORIES = {"Cc", "Cf", "Zl", "Zp"}
+
+
+def _validate_visible_characters(code: str) -> str:
+    """Refuse what a driver cannot see. A direction override would even reverse the digits."""
+    if any(unicodedata.category(character) in _HIDDEN_CATEGORIES for character in code):
+        raise PydanticCustomError(
+            "hidden_character", "Code must not contain control or invisible characters"
+        )
+    return code
+
+
+GateCodeText = Annotated[
+    str, Field(max_length=20, repr=False), AfterValidator(_validate_visible_characters)
+]
 
 
 class GateCodeUpdate(RequestModel):
