@@ -1,3 +1,4 @@
+import shutil
 import sqlite3
 import stat
 from concurrent.futures import ThreadPoolExecutor
@@ -95,3 +96,32 @@ def test_backup_does_not_overwrite_existing_file(run_command, tmp_path):
 
     assert "already exists" in result.stderr
     assert output_path.read_text() == "existing"
+
+
+def test_missing_map_is_reported_by_property_name(run_command, settings, manager):
+    manager.create_property(name="Elm Court", mapImagePath=manager.create_image())
+    shutil.rmtree(settings.image_directory)
+
+    result = run_command("create-backup")
+
+    assert (result.exit_code, "Elm Court" in result.stderr) == (1, True)
+
+
+def test_backup_without_a_map_is_kept_beside_complete_backup(
+    run_command, settings, manager, monkeypatch
+):
+    monkeypatch.setenv("GATEBOOK_BACKUP_RETENTION_COUNT", "1")
+    manager.create_property(mapImagePath=manager.create_image())
+    create_retained_backup(settings)
+    shutil.rmtree(settings.image_directory)
+
+    run_command("create-backup")
+
+    assert len(list(settings.effective_backup_directory.iterdir())) == 2
+
+
+def test_missing_image_that_no_property_refers_to_is_ignored(run_command, settings, manager):
+    manager.create_image()
+    shutil.rmtree(settings.image_directory)
+
+    assert run_command("create-backup").exit_code == 0

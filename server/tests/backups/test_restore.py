@@ -1,3 +1,4 @@
+import errno
 import sqlite3
 from contextlib import closing
 from dataclasses import replace
@@ -48,16 +49,18 @@ def rewrite_member(backup_path, member_suffix, content):
                 archive.writestr(name, content)
 
 
-def corrupt_image_member(backup_path):
+def invert_byte(backup_path, marker, offset):
+    """Invert the byte that is `offset` bytes after the last `marker`."""
     content = bytearray(backup_path.read_bytes())
-    content[content.index(b"IDAT") + 100] ^= 0xFF
+    content[content.rindex(marker) + offset] ^= 0xFF
     backup_path.write_bytes(content)
 
 
 DAMAGE_FUNCTIONS = {
     "empty file": lambda path: path.write_bytes(b""),
     "truncated file": lambda path: path.write_bytes(path.read_bytes()[:-500]),
-    "corrupt image": corrupt_image_member,
+    "corrupt image": lambda path: invert_byte(path, b"IDAT", 100),
+    "corrupt directory offset": lambda path: invert_byte(path, b"PK\x05\x06", 18),
     "missing image": lambda path: rewrite_member(path, ".png", None),
     "missing manifest": lambda path: rewrite_member(path, ".json", None),
     "invalid manifest": lambda path: rewrite_member(path, ".json", b"{}"),
@@ -145,6 +148,17 @@ def test_damaged_backup_is_refused(run_command, settings, store, backup_path, da
     assert (result.exit_code, "damaged" in result.stderr) == (1, True)
     assert read_gate_codes(settings, store) == ["#2222"]
     assert settings.token_secret_path.read_bytes() == token_secret
+
+
+def test_full_disk_is_not_reported_as_damaged_backup(run_command, backup_path, monkeypatch):
+    def raise_disk_full(*_arguments):
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(ZipFile, "extractall", raise_disk_full)
+
+    result = run_command("restore-backup", backup_path)
+
+    assert result.stderr == f"Error: [Errno {errno.ENOSPC}] No space left on device\n"
 
 
 def test_backup_from_newer_release_is_refused(run_command, settings, store, backup_path, tmp_path):

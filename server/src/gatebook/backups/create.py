@@ -1,6 +1,6 @@
-import logging
 import sqlite3
 from contextlib import closing
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -22,16 +22,31 @@ from gatebook.images.storage_factory import create_image_storage
 
 _RETAINED_BACKUP_PATTERN = "gatebook-????????T??????.??????Z.zip"
 
-logger = logging.getLogger(__name__)
+
+@dataclass(frozen=True)
+class ArchiveResult:
+    image_paths: list[str]
+    # The names of the properties whose map is not in the storage.
+    incomplete_property_names: list[str]
 
 
 def create_backup(settings: Settings, output_path: Path) -> None:
-    """Write a backup to `output_path`. The server may be running."""
+    """Write a backup to `output_path`. The server may be running.
+
+    A missing map raises after the backup is written, so the gate codes are saved and no complete
+    backup is displaced.
+    """
     require_database(settings)
     if output_path.exists():
         raise OperatorError(f"{output_path} already exists")
     with lock_maintenance(settings):
-        write_archive(settings, create_image_storage(settings), output_path)
+        result = write_archive(settings, create_image_storage(settings), output_path)
+    if names := result.incomplete_property_names:
+        raise OperatorError(
+            f"{output_path} was written without the maps of {len(names)} properties, which are "
+            "missing from the image storage. Check the GATEBOOK_S3_* settings, or have a manager "
+            f"replace the maps of: {', '.join(names[:10])}"
+        )
 
 
 def create_retained_backup(settings: Settings) -> Path:
@@ -45,24 +60,29 @@ def create_retained_backup(settings: Settings) -> Path:
     return output_path
 
 
-def write_archive(settings: Settings, storage: ImageStorage, output_path: Path) -> Manifest:
+def write_archive(settings: Settings, storage: ImageStorage, output_path: Path) -> ArchiveResult:
     """Write the archive, or nothing on a failure. The caller holds the maintenance lock."""
     manifest = Manifest(format_version=1, created_at=datetime.now(UTC), image_paths=[])
     output_path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
     with TemporaryDirectory(dir=output_path.parent, prefix=".") as temporary_directory:
         snapshot_path = Path(temporary_directory) / DATABASE_MEMBER
-        image_paths = _copy_database(settings.database_path, snapshot_path)
+        _copy_database(settings.database_path, snapshot_path)
+        with closing(sqlite3.connect(snapshot_path)) as snapshot:
+            image_paths = [path for (path,) in snapshot.execute("SELECT path FROM images")]
+            property_maps = snapshot.execute(
+                "SELECT name, map_image_path FROM properties WHERE map_image_path IS NOT NULL"
+            ).fetchall()
         with open_atomically(output_path) as file, ZipFile(file, "w") as archive:
             archive.write(snapshot_path, DATABASE_MEMBER, compress_type=ZIP_DEFLATED)
             for path in image_paths:
-                content = storage.read(path)
-                if content is None:
-                    logger.warning("Image %s is missing from the storage and the backup", path)
-                    continue
-                archive.writestr(IMAGE_MEMBER_PREFIX + path, content)
-                manifest.image_paths.append(path)
+                # An upload that failed or is in progress has a row and no file.
+                if (content := storage.read(path)) is not None:
+                    archive.writestr(IMAGE_MEMBER_PREFIX + path, content)
+                    manifest.image_paths.append(path)
             archive.writestr(MANIFEST_MEMBER, manifest.model_dump_json(indent=2))
-    return manifest
+    archived_paths = set(manifest.image_paths)
+    names = sorted(name for name, path in property_maps if path not in archived_paths)
+    return ArchiveResult(manifest.image_paths, names)
 
 
 def check_database_integrity(connection: sqlite3.Connection) -> None:
@@ -71,8 +91,8 @@ def check_database_integrity(connection: sqlite3.Connection) -> None:
         raise sqlite3.DatabaseError(f"integrity_check failed: {result}")
 
 
-def _copy_database(source_path: Path, snapshot_path: Path) -> list[str]:
-    """Copy one consistent snapshot, and return the paths of its images."""
+def _copy_database(source_path: Path, snapshot_path: Path) -> None:
+    """Copy one consistent snapshot."""
     with (
         closing(sqlite3.connect(source_path)) as source,
         closing(sqlite3.connect(snapshot_path)) as snapshot,
@@ -80,4 +100,3 @@ def _copy_database(source_path: Path, snapshot_path: Path) -> list[str]:
         source.backup(snapshot)
         # A damaged database must not displace the intact backups.
         check_database_integrity(snapshot)
-        return [path for (path,) in snapshot.execute("SELECT path FROM images")]

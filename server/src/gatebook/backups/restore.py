@@ -1,3 +1,4 @@
+import errno
 import shutil
 import sqlite3
 import zlib
@@ -27,6 +28,17 @@ from gatebook.files import open_atomically
 from gatebook.images.storage import ImageStorage
 from gatebook.images.storage_factory import create_image_storage
 from gatebook.migrations import migrate_database
+
+_DAMAGE_ERRORS = (
+    BadZipFile,
+    EOFError,
+    KeyError,
+    OSError,
+    RuntimeError,
+    UnicodeDecodeError,
+    sqlite3.Error,
+    zlib.error,
+)
 
 
 @dataclass(frozen=True)
@@ -83,7 +95,10 @@ def _report_damage(backup_path: Path) -> Iterator[None]:
             f"{backup_path} has a manifest that is damaged or from a newer release; "
             "nothing was changed"
         ) from None
-    except (BadZipFile, EOFError, KeyError, RuntimeError, zlib.error, sqlite3.Error) as error:
+    except _DAMAGE_ERRORS as error:
+        # A damaged offset gives EINVAL, and a damaged stream no errno. A full disk is not damage.
+        if isinstance(error, OSError) and error.errno not in (errno.EINVAL, None):
+            raise
         raise OperatorError(
             f"{backup_path} is damaged or is not a Gatebook backup ({error}); nothing was changed"
         ) from None
