@@ -102,3 +102,8 @@ def test_log_has_requests_and_no_secrets(settings, store, log_path):
     ]
     assert f'"PUT /gatecodes/{property_id} HTTP/1.1" 409' in log
     assert [secret for secret in secrets if secret in log] == []
+
+
+@pytest.mark.parametrize("path", ["/session", "/gatecodes"])
+def test_response_forbids_caching(live_client, store, path):
+    assert unlock_driver(live_client, store).get(path).headers["Cache-Control"] == "no-store"

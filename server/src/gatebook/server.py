@@ -17,6 +17,8 @@ def create_server(app: ASGIApp, settings: Settings, host: str, port: int) -> uvi
         port=port,
         log_config=None,
         server_header=False,
+        # A phone's HTTP cache would keep tokens, gate codes and maps on disk after sign out.
+        headers=[("Cache-Control", "no-store")],
         forwarded_allow_ips=settings.trusted_proxies,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
