@@ -17,6 +17,10 @@ from gatebook.config import load_settings
         ({"TRUSTED_PROXIES": "127.0.0.1,0.0.0.0/0"}, "TRUSTED_PROXIES"),
         ({"S3_BUCKET": "maps"}, "S3_ACCESS_KEY_ID"),
         ({"S3_BUCKET": "maps", "S3_ACCESS_KEY_ID": "dummy"}, "S3_SECRET_ACCESS_KEY"),
+        ({"S3_BUCKET": "s3://maps/"}, "S3_BUCKET"),
+        ({"S3_REGION": "us east"}, "S3_REGION"),
+        ({"S3_SECRET_ACCESS_KEY": "dummy"}, "S3_BUCKET"),
+        ({"BACKUP_DIRECTORY": "~no-such-user/backups"}, "BACKUP_DIRECTORY"),
         ({"S3_ENDPOINT_URL": "http://127.0.0.1:1"}, "S3_BUCKET"),
     ],
 )

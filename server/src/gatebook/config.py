@@ -26,12 +26,21 @@ _REQUIRED_SETTINGS = {
     "s3_bucket": ("s3_access_key_id", "s3_secret_access_key"),
     "s3_endpoint_url": ("s3_bucket",),
     "s3_access_key_id": ("s3_bucket",),
+    "s3_secret_access_key": ("s3_bucket",),
     "smtp_host": ("mail_sender", "redis_url"),
     "smtp_username": ("smtp_host", "smtp_password"),
     "smtp_password": ("smtp_username",),
 }
 
-AbsolutePath = Annotated[Path, AfterValidator(lambda path: path.expanduser().absolute())]
+
+def _make_absolute(path: Path) -> Path:
+    try:
+        return path.expanduser().absolute()
+    except RuntimeError:
+        raise ValueError(f"The home directory in {path} is unknown") from None
+
+
+AbsolutePath = Annotated[Path, AfterValidator(_make_absolute)]
 
 
 class Settings(BaseSettings):
@@ -47,9 +56,9 @@ class Settings(BaseSettings):
     job_hour_utc: int = Field(default=9, ge=0, le=23)
     redis_url: RedisDsn | None = Field(default=None, repr=False)
 
-    s3_bucket: str | None = None
+    s3_bucket: str | None = Field(default=None, pattern=r"^[A-Za-z0-9._-]+$")
     s3_endpoint_url: HttpUrl | None = None
-    s3_region: str = "us-east-1"
+    s3_region: str = Field(default="us-east-1", pattern=r"^[A-Za-z][A-Za-z0-9-]*[A-Za-z0-9]$")
     s3_access_key_id: str | None = None
     s3_secret_access_key: SecretStr | None = None
 
