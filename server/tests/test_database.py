@@ -55,7 +55,7 @@ def test_upgrade_from_first_revision_keeps_data(tmp_path):
 @pytest.mark.parametrize(
     ("pragma", "expected"), [("journal_mode", "wal"), ("synchronous", 2), ("foreign_keys", 1)]
 )
-def test_write_connection_is_durable_and_enforces_foreign_keys(database, pragma, expected):
+def test_write_connection_sets_pragma(database, pragma, expected):
     with database.begin_write() as session:
         assert session.scalar(text(f"PRAGMA {pragma}")) == expected
 

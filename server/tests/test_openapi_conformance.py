@@ -37,7 +37,7 @@ class Scenario:
         self.image_path = self.manager.create_image()
         self.request_indexes = count()
 
-    def call(self, case):
+    def send_case(self, case):
         index = next(self.request_indexes)
         if index % 2 == 0:
             self.use_real_ids(case)
@@ -77,4 +77,4 @@ def scenario(live_client, store):
     suppress_health_check=list(hypothesis.HealthCheck),
 )
 def test_response_conforms_to_openapi_document(scenario, case):
-    case.validate_response(scenario.call(case), checks=CHECKS)
+    case.validate_response(scenario.send_case(case), checks=CHECKS)

@@ -6,11 +6,12 @@ from dataclasses import dataclass
 
 from gatebook.auth.hashing import CodeHasher
 from gatebook.auth.rate_limit import AttemptLimiter
-from gatebook.auth.tokens import TokenCodec, write_token_secret
+from gatebook.auth.tokens import TokenCodec, load_token_codec
 from gatebook.config import Settings
 from gatebook.data_directory import lock_server, open_database
 from gatebook.database import Database
 from gatebook.events.hub import EventHub
+from gatebook.events.socket_limit import UnauthenticatedSocketLimiter
 from gatebook.images.storage import ImageStorage
 from gatebook.images.storage_factory import create_image_storage
 from gatebook.jobs.publisher import JobPublisher
@@ -22,6 +23,7 @@ class ServerContext:
     token_codec: TokenCodec
     code_hasher: CodeHasher
     attempt_limiter: AttemptLimiter
+    socket_limiter: UnauthenticatedSocketLimiter
     event_hub: EventHub
     image_storage: ImageStorage
     job_publisher: JobPublisher | None
@@ -33,13 +35,12 @@ def open_server_context(settings: Settings) -> Iterator[ServerContext]:
     with ExitStack() as stack:
         stack.enter_context(lock_server(settings))
         database = stack.enter_context(open_database(settings, create=True))
-        if not settings.token_secret_path.exists():
-            write_token_secret(settings.token_secret_path)
         yield ServerContext(
             database=database,
-            token_codec=TokenCodec(settings.token_secret_path.read_bytes()),
+            token_codec=load_token_codec(settings.token_secret_path),
             code_hasher=stack.enter_context(closing(CodeHasher(database))),
             attempt_limiter=AttemptLimiter(),
+            socket_limiter=UnauthenticatedSocketLimiter(),
             event_hub=EventHub(),
             image_storage=create_image_storage(settings),
             job_publisher=(

@@ -7,7 +7,7 @@ thread pool.
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path, Query, Request
+from fastapi import Depends, Path, Query
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
@@ -46,8 +46,8 @@ async def get_manager_claims(claims: SessionClaims) -> Claims:
     return claims
 
 
-async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else ""
+async def get_client_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else ""
 
 
 ManagerClaims = Annotated[Claims, Depends(get_manager_claims)]

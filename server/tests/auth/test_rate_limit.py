@@ -4,12 +4,8 @@ from collections import Counter
 import pytest
 
 from gatebook.config import Settings
-from tests.support.api import get_error, post_unlock
+from tests.support.api import build_forwarded_header, get_error, post_unlock
 from tests.support.servers import run_in_parallel, serve_in_thread
-
-
-def forward_for(address):
-    return {"X-Forwarded-For": address}
 
 
 def fail_unlock(client, attempt_count, **options):
@@ -103,9 +99,9 @@ def test_eight_drivers_who_each_mistype_twice_can_all_unlock(live_client, store)
 def test_limit_applies_to_address_from_trusted_proxy(
     live_client, failing_address, next_address, expected_status
 ):
-    fail_unlock(live_client, 30, headers=forward_for(failing_address))
+    fail_unlock(live_client, 30, headers=build_forwarded_header(failing_address))
 
-    response = post_unlock(live_client, "UNKNOWN1", headers=forward_for(next_address))
+    response = post_unlock(live_client, "UNKNOWN1", headers=build_forwarded_header(next_address))
 
     assert response.status_code == expected_status
 
@@ -113,6 +109,9 @@ def test_limit_applies_to_address_from_trusted_proxy(
 def test_limit_ignores_address_from_untrusted_peer(context, data_directory):
     settings = Settings(data_directory=data_directory, trusted_proxies="192.0.2.100")
     with serve_in_thread(context, settings) as client:
-        fail_unlock(client, 30, headers=forward_for("192.0.2.1"))
+        fail_unlock(client, 30, headers=build_forwarded_header("192.0.2.1"))
 
-        assert post_unlock(client, "UNKNOWN1", headers=forward_for("192.0.2.2")).status_code == 429
+        assert (
+            post_unlock(client, "UNKNOWN1", headers=build_forwarded_header("192.0.2.2")).status_code
+            == 429
+        )

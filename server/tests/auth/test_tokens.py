@@ -6,7 +6,8 @@ from datetime import timedelta
 import jwt
 import pytest
 
-from gatebook.auth.tokens import TokenCodec
+from gatebook.auth.tokens import TokenCodec, load_token_codec
+from gatebook.errors import OperatorError
 from tests.support.api import get_error, unlock_driver
 from tests.support.servers import open_test_client
 
@@ -69,3 +70,21 @@ def test_token_survives_server_restart(settings, store):
 
 def test_token_secret_has_mode_0600(context, settings):
     assert stat.S_IMODE(settings.token_secret_path.stat().st_mode) == 0o600
+
+
+@pytest.mark.parametrize("secret", [b"", b"short"])
+def test_damaged_token_secret_is_reported(settings, secret):
+    settings.token_secret_path.write_bytes(secret)
+
+    with pytest.raises(OperatorError, match="token-secret is damaged"):
+        load_token_codec(settings.token_secret_path)
+
+
+def test_deleting_token_secret_ends_sessions(settings, store):
+    with open_test_client(settings) as client:
+        driver = unlock_driver(client, store)
+
+    settings.token_secret_path.unlink()
+
+    with open_test_client(settings) as client:
+        assert replace(driver, client=client).get("/session").status_code == 401

@@ -1,10 +1,14 @@
 import asyncio
+from contextlib import suppress
 
 import pytest
 from fastapi import WebSocket
 from sqlalchemy import event
+from websockets.exceptions import ConnectionClosed
 
+from gatebook.events import heartbeat
 from gatebook.events.hub import MAX_QUEUED_MESSAGE_COUNT
+from gatebook.events.schemas import HeartbeatEvent
 from tests.support.servers import wait_until
 from tests.support.sockets import (
     connect_socket,
@@ -13,11 +17,6 @@ from tests.support.sockets import (
     send_auth_message,
     subscribe,
 )
-
-
-@pytest.fixture
-def client(live_client):
-    return live_client
 
 
 @pytest.fixture
@@ -35,6 +34,13 @@ def stalled_socket(client, context, driver, monkeypatch):
         send_auth_message(websocket, driver.token)
         wait_until(context.event_hub.list_store_ids)
         yield websocket
+
+
+@pytest.fixture
+def large_frequent_heartbeats(monkeypatch):
+    """Fill the TCP buffers, which real events would take thousands of saves to do."""
+    monkeypatch.setattr(heartbeat, "HEARTBEAT_INTERVAL_SECONDS", 0.005)
+    monkeypatch.setattr(HeartbeatEvent, "model_dump_json", lambda _event: " " * 200_000)
 
 
 def test_stalled_socket_blocks_neither_saves_nor_other_sockets(driver, property_id, stalled_socket):
@@ -68,3 +74,15 @@ def test_event_reads_code_version_once_for_all_sockets(context, driver, property
         receive_event(second_socket)
 
     assert sum("stores.code_version" in statement for statement in statements) == 1
+
+
+def test_client_that_stops_reading_is_unsubscribed(large_frequent_heartbeats, context, driver):
+    with connect_socket(driver.client, max_queue=1) as websocket:
+        send_auth_message(websocket, driver.token)
+        wait_until(context.event_hub.list_store_ids)
+
+        wait_until(lambda: context.event_hub.list_store_ids() == [])
+
+        # The client's own close handshake needs it to read again.
+        with suppress(ConnectionClosed):
+            list(websocket)

@@ -17,12 +17,6 @@ from tests.support.sockets import (
 
 
 @pytest.fixture
-def client(live_client):
-    """Close codes and size limits need a real server."""
-    return live_client
-
-
-@pytest.fixture
 def short_heartbeat_interval(monkeypatch):
     monkeypatch.setattr(heartbeat, "HEARTBEAT_INTERVAL_SECONDS", 0.05)
 

@@ -58,6 +58,10 @@ class ApiSession:
         return self.upload_image(content or build_image()).raise_for_status().json()["mapImagePath"]
 
 
+def build_forwarded_header(address):
+    return {"X-Forwarded-For": address}
+
+
 def post_unlock(client, code, **options):
     return client.post("/unlock", json={"code": code}, **options)
 

@@ -1,5 +1,4 @@
 import asyncio
-import ipaddress
 import math
 import time
 from collections.abc import AsyncIterator
@@ -10,6 +9,7 @@ from limits import RateLimitItem, RateLimitItemPerMinute
 from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
 
+from gatebook.auth.client_address import get_limit_key
 from gatebook.errors import ApiError, ErrorCode
 
 FAILURE_LIMIT = RateLimitItemPerMinute(amount=30, multiples=10)
@@ -36,7 +36,7 @@ class AttemptLimiter:
         The attempts of one address run one at a time, so parallel wrong codes cannot pass the
         limit and parallel right codes are not refused.
         """
-        key = _get_limit_key(client_address)
+        key = get_limit_key(client_address)
         async with self._locks.setdefault(key, asyncio.Lock()):
             if not self._limiter.test(self._limit, key):
                 raise self._build_limit_error(key)
@@ -55,12 +55,3 @@ class AttemptLimiter:
             f"Too many failed attempts; retry after {retry_after_seconds} s",
             headers={"Retry-After": str(retry_after_seconds)},
         )
-
-
-def _get_limit_key(client_address: str) -> str:
-    """Group IPv6 addresses by /64, since one client can use any address of its network."""
-    try:
-        address = ipaddress.IPv6Address(client_address)
-    except ValueError:
-        return client_address
-    return str(address.ipv4_mapped or ipaddress.IPv6Network((address, 64), strict=False))

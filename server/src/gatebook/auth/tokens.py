@@ -9,10 +9,11 @@ from uuid import UUID
 import jwt
 
 from gatebook.auth.schemas import Role
-from gatebook.errors import ApiError, ErrorCode
+from gatebook.errors import ApiError, ErrorCode, OperatorError
 from gatebook.files import open_atomically
 
 TOKEN_LIFETIME = timedelta(days=90)
+MIN_SECRET_BYTES = 32
 
 
 class InvalidSessionError(ApiError):
@@ -56,7 +57,19 @@ class TokenCodec:
         )
 
 
+def load_token_codec(secret_path: Path) -> TokenCodec:
+    """Return a codec for the secret at `secret_path`, which is generated if it is missing."""
+    if not secret_path.exists():
+        write_token_secret(secret_path)
+    secret = secret_path.read_bytes()
+    if len(secret) < MIN_SECRET_BYTES:
+        raise OperatorError(
+            f"{secret_path} is damaged; delete it to generate a new one, which ends every session"
+        )
+    return TokenCodec(secret)
+
+
 def write_token_secret(path: Path) -> None:
     """Write a new random secret to `path`, which invalidates every earlier token."""
     with open_atomically(path) as file:
-        file.write(secrets.token_hex(32).encode())
+        file.write(secrets.token_hex(MIN_SECRET_BYTES).encode())

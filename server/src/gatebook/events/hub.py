@@ -62,12 +62,12 @@ class EventHub:
 
         `code_version` is the store's value as read by the transaction that caused the event.
         """
-        self.revoke_outdated(store_id, code_version)
+        self.close_outdated_subscriptions(store_id, code_version)
         message = event.model_dump_json()
         for subscription in self._subscriptions.get(store_id, ()):
             subscription.enqueue(message)
 
-    def revoke_outdated(self, store_id: UUID, code_version: int) -> None:
+    def close_outdated_subscriptions(self, store_id: UUID, code_version: int) -> None:
         for subscription in self._subscriptions.get(store_id, ()):
             if subscription.code_version < code_version:
                 subscription.close(CloseCode.INVALID_SESSION)

@@ -30,7 +30,7 @@ async def replace_access_code(
         claims = await run_in_threadpool(
             service.replace_access_code, context.database, claims, code_hash
         )
-    context.event_hub.revoke_outdated(claims.store_id, claims.code_version)
+    context.event_hub.close_outdated_subscriptions(claims.store_id, claims.code_version)
     if context.job_publisher:
         context.job_publisher.publish_access_code_notice(claims.store_id)
     return issue_token(context.token_codec, claims)
