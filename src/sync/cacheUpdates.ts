@@ -1,6 +1,6 @@
 import {RESET} from 'jotai/utils';
 
-import type {GateCode, GateCodeList, PropertyList} from '@/api/types';
+import type {GateCode, GateCodeList, Property, PropertyList} from '@/api/types';
 import {
   gateCodeCacheAtom,
   propertiesByIdAtom,
@@ -57,18 +57,32 @@ export function applyGateCodeList(store: JotaiStore, list: GateCodeList): void {
   }
 }
 
+/** Drops the edits whose property is not in propertiesById. list supplies the deleted names. */
+function dropOrphanedEdits(
+  store: JotaiStore,
+  propertiesById: Readonly<Record<string, Property>>,
+  list: PropertyList,
+): void {
+  for (const propertyId of Object.keys(store.get(pendingEditsAtom))) {
+    if (!(propertyId in propertiesById)) {
+      const property = list.properties.find(({id}) => id === propertyId);
+      dropEdit(store, propertyId, property?.name ?? null);
+    }
+  }
+}
+
 export function applyPropertyList(store: JotaiStore, list: PropertyList): void {
   const {cursor} = store.get(propertyCacheAtom);
   if (isEmptyUpdate(cursor, list.properties.length)) {
+    // An editor that was open during an earlier deletion can have saved since.
+    dropOrphanedEdits(store, store.get(propertiesByIdAtom), list);
     return;
   }
 
   const propertiesById = {...store.get(propertiesByIdAtom)};
-  const deletedNames = new Map<string, string>();
   for (const property of list.properties) {
     if (property.deleted) {
       delete propertiesById[property.id];
-      deletedNames.set(property.id, property.name);
     } else {
       const searchKey = buildSearchKey(property);
       propertiesById[property.id] = {...property, searchKey};
@@ -76,11 +90,7 @@ export function applyPropertyList(store: JotaiStore, list: PropertyList): void {
   }
 
   // The cursor is written last, so a crash in between repeats this step.
-  for (const propertyId of Object.keys(store.get(pendingEditsAtom))) {
-    if (!(propertyId in propertiesById)) {
-      dropEdit(store, propertyId, deletedNames.get(propertyId) ?? null);
-    }
-  }
+  dropOrphanedEdits(store, propertiesById, list);
   store.set(propertyCacheAtom, {
     cursor: list.cursor,
     properties: sortProperties(Object.values(propertiesById)),

@@ -79,6 +79,15 @@ describe('saving', () => {
     expect(device.countRequests(SAVE_ROUTE)).toBe(1);
   });
 
+  it('writes once when the same save is repeated during its request', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    device.network.setFault('delayedResponse', {route: SAVE_ROUTE, count: 1});
+    await device.saveGateCode(propertyId, '#2222', 3);
+    await device.saveGateCode(propertyId, '#2222', 3);
+    await advanceTime(1_000);
+    expect(fakeStore.getGateCode(propertyId).version).toBe(4);
+  });
+
   it("does not delay one property's edit behind another's", async () => {
     const {device, fakeStore, propertyId} = await setUpSyncedDevice();
     const other = fakeStore.addProperty();
@@ -219,6 +228,16 @@ describe('conflicts', () => {
     });
     expect(device.getGateCode(propertyId).code).toBe('#4321');
     expect(fakeStore.getGateCode(propertyId).code).toBe('#4321');
+  });
+
+  it('leaves a change that followed a lost response on the server', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    device.network.setFault('lostResponse', {route: SAVE_ROUTE, count: 1});
+    await device.saveGateCode(propertyId, '#2222');
+    fakeStore.setGateCode(propertyId, '#5555');
+    await advanceTime(5_000);
+    expect(device.getEdit(propertyId).state).toBe('conflict');
+    expect(fakeStore.getGateCode(propertyId).code).toBe('#5555');
   });
 
   it('caches the record from the 409 when the socket is down', async () => {
@@ -378,6 +397,25 @@ describe('retries', () => {
     expect(fakeStore.getGateCode(propertyId).code).toBe('#2222');
   });
 
+  it('skips the backoff when a request from before a reconnect times out', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    device.network.setFault('timeout', {route: SAVE_ROUTE});
+    await device.saveGateCode(propertyId, '#2222');
+    await device.setConnected(false);
+    await device.setConnected(true);
+    await advanceTime(10_000);
+    expect(fakeStore.getGateCode(propertyId).code).toBe('#2222');
+  });
+
+  it('skips the backoff only once for one reconnect', async () => {
+    const {device, propertyId} = await setUpSyncedDevice();
+    device.network.setFault('timeout', {route: SAVE_ROUTE});
+    await device.saveGateCode(propertyId, '#2222');
+    device.network.dropSockets();
+    await advanceTime(10_000 + 10_000 + 29_999);
+    expect(device.countRequests(SAVE_ROUTE)).toBe(2);
+  });
+
   it('sends a waiting edit when the socket reconnects', async () => {
     const {device, fakeStore, propertyId} = await setUpSyncedDevice();
     device.network.setFault('serverError', {route: SAVE_ROUTE, count: 1});
@@ -480,6 +518,25 @@ describe('a deleted property', () => {
     device.runtime.sync.dismissDroppedEdits();
     await device.relaunch();
     expect(device.read(droppedEditsAtom)).toEqual([]);
+  });
+
+  it('keeps one notice when an editor that was still open saves again', async () => {
+    const {device, propertyId} = await setUpDroppedEdit();
+    await device.saveGateCode(propertyId, '#3333');
+    expect(device.read(droppedEditsAtom)).toEqual([
+      {propertyId, propertyName: 'Sample Court'},
+    ]);
+  });
+
+  it('drops a failed edit that was saved after the deletion was cached', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    fakeStore.deleteProperty(propertyId);
+    await flushPromises();
+    device.network.setFault('serverError', {route: SAVE_ROUTE});
+    await device.saveGateCode(propertyId, '#2222');
+    await advanceTime(ALL_RETRY_DELAYS_MS);
+    await device.runtime.sync.refreshCache();
+    expect(device.getEdit(propertyId)).toBeUndefined();
   });
 
   it('leaves the list after a 404', async () => {

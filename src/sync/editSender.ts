@@ -23,7 +23,7 @@ export interface EditSender {
   scheduleEdit(propertyId: string): void;
   /** Schedules the edits that an earlier launch or session left. */
   scheduleStoredEdits(): void;
-  /** Sends every pending edit now, whatever its deadline. */
+  /** Sends every pending edit now, whatever its deadline, or as soon as its request in flight has failed. */
   flushEdits(): void;
 }
 
@@ -47,6 +47,8 @@ export function createEditSender({
 }: EditSenderOptions): EditSender {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const inFlightPropertyIds = new Set<string>();
+  /** Properties that had a request in flight during a flush, possibly on a dead connection. */
+  const deferredFlushPropertyIds = new Set<string>();
   signal.addEventListener('abort', () =>
     timers.forEach(timer => clearTimeout(timer)),
   );
@@ -114,7 +116,11 @@ export function createEditSender({
     } finally {
       inFlightPropertyIds.delete(propertyId);
     }
-    scheduleEdit(propertyId);
+    if (deferredFlushPropertyIds.delete(propertyId)) {
+      flushEdit(propertyId);
+    } else {
+      scheduleEdit(propertyId);
+    }
   }
 
   /** Cancels the property's timer and returns its edit if that can be sent. */
@@ -163,6 +169,7 @@ export function createEditSender({
       }
     },
     flushEdits() {
+      inFlightPropertyIds.forEach(id => deferredFlushPropertyIds.add(id));
       Object.keys(store.get(pendingEditsAtom)).forEach(flushEdit);
     },
   };

@@ -34,16 +34,21 @@ export function removeEdit(store: JotaiStore, propertyId: string): void {
   store.set(editQueueAtom, queue => omitEdit(queue, propertyId));
 }
 
-/** Removes the edit of a deleted property and leaves a notice for the driver. */
+/** Removes the edit of a deleted property and leaves one notice per property. */
 export function dropEdit(
   store: JotaiStore,
   propertyId: string,
   propertyName: string | null,
 ): void {
-  store.set(editQueueAtom, queue => ({
-    ...omitEdit(queue, propertyId),
-    droppedEdits: [...queue.droppedEdits, {propertyId, propertyName}],
-  }));
+  store.set(editQueueAtom, queue => {
+    const hasNotice = queue.droppedEdits.some(
+      dropped => dropped.propertyId === propertyId,
+    );
+    const droppedEdits = hasNotice
+      ? queue.droppedEdits
+      : [...queue.droppedEdits, {propertyId, propertyName}];
+    return {...omitEdit(queue, propertyId), droppedEdits};
+  });
 }
 
 export function clearDroppedEdits(store: JotaiStore): void {

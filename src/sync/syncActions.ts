@@ -46,13 +46,19 @@ export function createSyncActions({
     refreshCache,
 
     enqueueEdit({propertyId, newCode, baseVersion}) {
+      const code = newCode.trim();
+      const edit = getEdit(store, propertyId);
+      if (edit?.state === 'sent' && edit.newCode === code) {
+        // Replacing the edit after a double tap would write its code twice.
+        return;
+      }
       // A save can land just after a revocation, which voids every known version.
       const knownVersion = store.get(sessionAtom) === null ? 0 : baseVersion;
       putEdit(store, {
         id: createUuid(),
         propertyId,
-        newCode: newCode.trim(),
-        baseVersion: getEdit(store, propertyId)?.baseVersion ?? knownVersion,
+        newCode: code,
+        baseVersion: edit?.baseVersion ?? knownVersion,
         state: 'pending',
         attempts: 0,
         createdAt: Date.now(),
