@@ -360,6 +360,18 @@ describe.each([
       });
     });
 
+    it.each([
+      ['', '#2'],
+      ['#1', '#1'],
+    ])(
+      'after a create with %j and its repeat with "#2" has the code %j',
+      async (gateCode, expectedCode) => {
+        const {id} = await createProperty({gateCode});
+        await createProperty({id, gateCode: '#2'});
+        expect(await findGateCode(id)).toMatchObject({code: expectedCode});
+      },
+    );
+
     it('saves no code for a new property with a blank one', async () => {
       const {id} = await createProperty({gateCode: ''});
       expect(await findGateCode(id)).toBeUndefined();
@@ -404,14 +416,17 @@ describe.each([
       expect(results.filter(({status}) => status === 'saved')).toHaveLength(1);
     });
 
-    it.each(['1'.repeat(21), '12\u000734'])(
-      'refuses %j with 422',
-      async code => {
-        const {id} = await createProperty();
-        const request = driver.saveGateCode(id, {code, baseVersion: 0});
-        await expectRefusal(request, 422, 'invalid_field');
-      },
-    );
+    it.each([
+      '1'.repeat(21),
+      '12\u000734',
+      '12\u200b34',
+      '12\u202834',
+      '12\ud80034',
+    ])('refuses %j with 422', async code => {
+      const {id} = await createProperty();
+      const request = driver.saveGateCode(id, {code, baseVersion: 0});
+      await expectRefusal(request, 422, 'invalid_field');
+    });
 
     it('lists only the codes saved after a cursor', async () => {
       await saveCodes(['#1']);

@@ -142,15 +142,14 @@ export const ROUTES: Record<RouteName, RouteHandler> = {
     const {id, gateCode = ''} = context.body as PropertyCreate;
     const fields = readPropertyFields(store, context.body);
     const code = parseGateCode('gateCode', gateCode);
-    if (context.stores.some(anyStore => anyStore.getProperty(id))) {
-      findProperty(store, id);
-      return Response.json(store.updateProperty(id, fields));
-    }
-    const property = store.addProperty({id, ...fields});
-    if (code !== '') {
+    const isRepeat = context.stores.some(anyStore => anyStore.getProperty(id));
+    const property = isRepeat
+      ? store.updateProperty(findProperty(store, id).id, fields)
+      : store.addProperty({id, ...fields});
+    if (code !== '' && store.getGateCode(id) === undefined) {
       store.setGateCode(id, code, {updatedBy: userId});
     }
-    return Response.json(property, {status: 201});
+    return Response.json(property, {status: isRepeat ? 200 : 201});
   },
 
   'PUT /properties/{propertyId}'(context) {

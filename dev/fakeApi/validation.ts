@@ -32,7 +32,7 @@ export function parseUnlockCode(value: unknown): string {
 
 export function parseGateCode(field: string, value: unknown): string {
   const code = parseText(field, value, 0, 20);
-  assertField(field, !/\p{Cc}/u.test(code));
+  assertField(field, !/[\p{Cc}\p{Cf}\p{Cs}\p{Zl}\p{Zp}]/u.test(code));
   return code;
 }
 
