@@ -64,7 +64,7 @@ export function parseAddressPoint(
   row: AddressRow,
   area?: Area,
 ): AddressPoint | SkipReason {
-  if (row.street === '') {
+  if (!/[\p{L}\d]/u.test(row.street)) {
     return 'no street';
   }
   if (/^0*$/.test(row.number)) {

@@ -37,8 +37,13 @@ function cleanText(value: unknown): string {
 /** Undoes a spreadsheet's formatting of an integer: "1,250", "1.250", "1 250" and "1250.0". */
 function removeNumberFormat(text: string): string {
   return text
-    .replace(/^(\d{1,3})[,. ](\d{3})(?!\d)/, '$1$2')
+    .replace(/^(\d{1,2})[,. ](\d{3})(?!\d)/, '$1$2')
     .replace(/^(\d+)[.,]0+$/, '$1');
+}
+
+/** A spreadsheet saves the ZIP code 01234 as 1234. */
+function restoreLeadingZeros(postcode: string): string {
+  return /^\d{3,4}$/.test(postcode) ? postcode.padStart(5, '0') : postcode;
 }
 
 export function createRow(getValue: (field: Field) => unknown): AddressRow {
@@ -49,6 +54,8 @@ export function createRow(getValue: (field: Field) => unknown): AddressRow {
     street: cleanText(getValue('street')),
     unit: cleanText(getValue('unit')),
     city: cleanText(getValue('city')),
-    postcode: removeNumberFormat(cleanText(getValue('postcode'))),
+    postcode: restoreLeadingZeros(
+      removeNumberFormat(cleanText(getValue('postcode'))),
+    ),
   };
 }

@@ -76,9 +76,12 @@ export async function* readCsvRows(
     }
     const {columnIndexes, columnCount} = header;
     rowNumber += 1;
-    if (record.slice(columnCount).some(Boolean)) {
+    if (
+      record.length < columnCount ||
+      record.slice(columnCount).some(Boolean)
+    ) {
       throw new Error(
-        `Data row ${rowNumber} has ${record.length} fields and the header has ${columnCount}; quote values that contain the delimiter`,
+        `Data row ${rowNumber} has ${record.length} fields and the header has ${columnCount}; check for a missing field, a cut-off file or an unquoted delimiter`,
       );
     }
     yield createRow(field => record[columnIndexes.get(field) ?? -1]);

@@ -1,5 +1,12 @@
 /** @jest-environment node */
-import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
@@ -87,6 +94,7 @@ test.each([
   ['tabs', CSV.replaceAll(',', '\t')],
   ['a lower-case header', CSV.replace(HEADER, HEADER.toLowerCase())],
   ['thousands separators', CSV.replaceAll(',1250,', ',"1,250",')],
+  ['postcodes without the leading zero', CSV.replaceAll(',01234', ',1234')],
   ['decomposed accents', CSV.normalize('NFD')],
   ['CRLF', CSV.replaceAll('\n', '\r\n')],
   ['empty rows', `\n${CSV.replaceAll('\n', '\n\n,,,,,,\n')}`],
@@ -115,10 +123,17 @@ test('reports the rows kept and skipped', async () => {
   );
 });
 
+test('a failed write leaves no temporary file', async () => {
+  mkdirSync(outputPath);
+  await runBuild(CSV).catch(() => {});
+  expect(readdirSync(directory).sort()).toEqual(['index.json', 'input']);
+});
+
 describe.each([
   ['a missing column', CSV.replace('STREET', 'ROAD'), 'Missing column STREET'],
   ['a repeated column', CSV.replace('UNIT', 'LAT'), 'Column LAT appears twice'],
   ['an unquoted delimiter', `${CSV}-80,40,1,ELM ST, REAR,,X,1`, 'Data row 4'],
+  ['a cut-off last row', `${CSV}-80,40,1,EL`, 'Data row 4 has 4 fields'],
   ['an unclosed quote', `${CSV}-80,40,1,"ELM ST`, 'Quote Not Closed'],
   ['another encoding', Buffer.from(CSV, 'latin1'), 'utf-8'],
   ['no usable row', HEADER, 'No row has a usable address'],

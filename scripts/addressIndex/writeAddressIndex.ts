@@ -1,4 +1,4 @@
-import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, resolve} from 'node:path';
 
 import type {Area} from './addressPoints';
@@ -14,6 +14,17 @@ function formatSkippedRows({skippedRowCounts}: BuildResult): string {
     .sort()
     .map(([reason, count]) => `\n  ${reason}: ${count}`);
   return `Rows skipped: ${total}${reasons.join('')}`;
+}
+
+async function replaceFile(path: string, content: string): Promise<void> {
+  const temporaryPath = `${path}.${process.pid}.tmp`;
+  await mkdir(dirname(path), {recursive: true});
+  try {
+    await writeFile(temporaryPath, content);
+    await rename(temporaryPath, path);
+  } finally {
+    await rm(temporaryPath, {force: true});
+  }
 }
 
 /**
@@ -41,10 +52,7 @@ export async function writeAddressIndex(
   }
 
   const content = `${JSON.stringify(result.index)}\n`;
-  const temporaryPath = `${outputPath}.${process.pid}.tmp`;
-  await mkdir(dirname(outputPath), {recursive: true});
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, outputPath);
+  await replaceFile(outputPath, content);
 
   const addressCount = result.index.streets.reduce(
     (sum, street) => sum + street.houseNumbers.length,
