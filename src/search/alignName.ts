@@ -17,6 +17,8 @@ export interface NameAlignment {
   requiredPairs: WordPair[];
   /** The transcript's words from the first required pair to the last. */
   spokenSpan: Span;
+  /** How many required words of the name were spoken. */
+  requiredWordCount: number;
   isComplete: boolean;
   hasDistinctiveWord: boolean;
   omitsLabel: boolean;
@@ -47,6 +49,9 @@ function pairWords(
 ): WordPair[] {
   const pairs: WordPair[] = [];
   for (const match of sortedMatches) {
+    if (!name.terms.has(match.term)) {
+      continue;
+    }
     const phrase = name.phrases.find(
       candidate =>
         candidate.text === match.term &&
@@ -76,6 +81,7 @@ export function alignName(
   const requiredPairs = pairs.filter(pair =>
     name.requiredIndexes.some(index => containsIndex(pair.name, index)),
   );
+  const requiredWordCount = name.requiredIndexes.filter(isSpoken).length;
   // As in "Motel 6" and "Home2 Suites", where neither word is distinctive alone.
   const hasBrandNumber = isNumeral(name.words[1]) && isSpoken(0) && isSpoken(1);
   return {
@@ -85,7 +91,8 @@ export function alignName(
       start: requiredPairs[0]?.spoken.start ?? 0,
       end: requiredPairs.at(-1)?.spoken.end ?? 0,
     },
-    isComplete: name.requiredIndexes.every(isSpoken),
+    requiredWordCount,
+    isComplete: requiredWordCount === name.requiredIndexes.length,
     hasDistinctiveWord:
       name.distinctiveIndexes.some(isSpoken) || hasBrandNumber,
     omitsLabel: !name.labelIndexes.every(isSpoken),

@@ -1,3 +1,4 @@
+import {getUnitLength} from './namingWords';
 import {isNumberPart, isNumeral, readDigits} from './numbers';
 import {isStopWordAt} from './stopWords';
 import type {StreetMention} from './streetMentions';
@@ -42,7 +43,10 @@ function continuesStreetName(
   }
   const continuesNumber =
     isNumeral(nameKey.slice(-1)) && isNumberPart(words, end);
-  const isOtherWord = !isStopWordAt(words, end) && !isUnitDesignator(nextWord);
+  const isOtherWord =
+    !isStopWordAt(words, end) &&
+    !isUnitDesignator(nextWord) &&
+    getUnitLength(words, end) === 0;
   return (continuesNumber || isOtherWord) && !isPostcodeAt(words, end);
 }
 

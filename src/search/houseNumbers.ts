@@ -8,31 +8,16 @@ import {
 import type {Span} from './types';
 import {isDirectional, isUnitDesignator, parseWordSet} from './vocabulary';
 
-const MAX_RANGE_WIDTH = 100;
-
 /** Words that take no preposition, so that a following "to" or "for" can be a digit. */
-const WORDS_BEFORE_NUMBER = parseWordSet(`
-  address at find is its me number of ok okay open please show up`);
+const WORDS_BEFORE_NUMBER = parseWordSet(
+  'at find number of ok okay open please show',
+);
+
+/** Unit designators that can also end a property's name: "Maxwell Apartments, 300 Roy St". */
+const NAME_ENDINGS = parseWordSet('apartment building suite');
 
 export interface SpokenHouseNumber extends Span {
   digits: string;
-}
-
-/** Lists the numbers that denote a stored house number. "100-104" is a range; "37-10" is 3710. */
-export function expandHouseNumber(houseNumber: string): string[] {
-  const [first = '', last] = houseNumber.split('-');
-  if (last === undefined) {
-    return first === '' ? [] : [first];
-  }
-  const width = Number(last) - Number(first);
-  if (width <= 0 || width > MAX_RANGE_WIDTH || width % 2 !== 0) {
-    return [first + last];
-  }
-  const numbersInRange = Array.from({length: width / 2 + 1}, (_, index) =>
-    String(Number(first) + 2 * index),
-  );
-  const spokenWithTo = `${first}2${last}`;
-  return [first + last, spokenWithTo, ...numbersInRange];
 }
 
 function isPreposition(word = ''): boolean {
@@ -51,7 +36,10 @@ function getStartIndexes(words: readonly string[], runStart: number): number[] {
     return canBeDigit ? [runStart, runStart + 1] : [runStart + 1];
   }
   if (isUnitDesignator(previousWord) && previousWord !== 'number') {
-    return [runStart, runStart + (isPreposition(words[runStart + 1]) ? 2 : 1)];
+    const unitEnd = runStart + (isPreposition(words[runStart + 1]) ? 2 : 1);
+    return NAME_ENDINGS.has(previousWord ?? '')
+      ? [runStart, unitEnd]
+      : [unitEnd];
   }
   return [runStart];
 }

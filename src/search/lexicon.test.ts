@@ -18,6 +18,7 @@ test.each([
   ['roosevelt', 'rose velt'],
   ['greenwood', 'green would'],
   ['maple', 'maples'],
+  ['catherine', 'kathryn'],
 ])('matches %j to %j', (term, text) => {
   expect(findTerms(term, text)).toEqual([term]);
 });
@@ -28,6 +29,8 @@ test.each([
   ['pine', 'pike'],
   ['milton', 'hilton'],
   ['northgate', 'southgate'],
+  ['eastlake', 'westlake'],
+  ['ellis', 'wells'],
   ['roosevelt', 'roosevelt way'],
 ])('does not match %j to %j', (term, text) => {
   expect(findTerms(term, text)).toEqual([]);

@@ -40,6 +40,9 @@ test.each([
   ['5 Elm', ['5 Elm St', '5 Elm St N', '5 Elm Ct']],
   ['5 Elm Street', ['5 Elm St']],
   ['5 Elm Ct Springfield IL 12345', ['5 Elm Ct']],
+  ['5 Elm Ct 12345', ['5 Elm Ct']],
+  ['5 Elm Ct, Apt 4, Springfield CT', ['5 Elm Ct']],
+  ['5 Elm St, N', ['5 Elm St N']],
   ['12a Sample', ['12A N Sample Rd']],
   ['12 Sample', ['12 N Sample Rd']],
 ])('%j finds %j', (query, expected) => {
@@ -54,6 +57,12 @@ test.each([
   '1250 N Sample Ave',
   '1250 N Simple Rd',
   '7 Elm St',
+  '5 Elm St, S',
+  '5 Elm Ct, Shelbyville',
+  '5 Elm Ct, Springfield Heights',
+  '5 Elm Ct, Springfield, IL 54321',
+  '5 Elm Springfield Rd',
+  '5 Elm Floor Dr',
   'Elm St',
   '',
 ])('%j does not resolve to a different address', query => {

@@ -3,6 +3,7 @@ import type {
   AddressIndexStreet,
 } from '@/services/AddressIndexData';
 
+import {isInLocality, separateCity, separatePostcode} from './locality';
 import {
   getStreetNameKey,
   parseAddress,
@@ -56,20 +57,10 @@ function isSameHouseNumber(houseNumber: string, query: Address): boolean {
   );
 }
 
-/** Parses the typed text; if it names no street, without a trailing city, as in "9 Elm St Springfield IL". */
-function parseQuery(data: AddressIndexData, text: string): Address {
-  const address = parseAddress(text);
-  if (findStreets(data, address).length > 0) {
-    return address;
-  }
-  const lowerCaseText = text.toLowerCase();
-  const cities = new Set(data.streets.map(({city}) => city.toLowerCase()));
-  const cityStart = Math.max(
-    ...[...cities]
-      .filter(Boolean)
-      .map(city => lowerCaseText.lastIndexOf(` ${city}`)),
-  );
-  return cityStart > 0 ? parseAddress(text.slice(0, cityStart)) : address;
+/** Puts a comma before the postcode and before any of the index's cities. */
+function separateLocality(data: AddressIndexData, text: string): string {
+  const cities = new Set(data.streets.map(({city}) => city));
+  return separatePostcode([...cities].reduce(separateCity, text));
 }
 
 /** Finds a typed street address in the index. No part is matched inexactly. */
@@ -82,8 +73,12 @@ export function lookUpAddress(
       `Address index formatVersion must be ${ADDRESS_INDEX_FORMAT_VERSION}, got ${data.formatVersion}`,
     );
   }
-  const query = parseQuery(data, street);
-  return findStreets(data, query).flatMap(entry =>
+  const text = separateLocality(data, street);
+  const query = parseAddress(text);
+  const streets = findStreets(data, query).filter(entry =>
+    isInLocality(text, entry),
+  );
+  return streets.flatMap(entry =>
     entry.houseNumbers.flatMap((houseNumber, index) => {
       const lat = entry.latitudes[index];
       const lng = entry.longitudes[index];

@@ -59,6 +59,8 @@ describe('addresses', () => {
     'unit 4 1250 north sample road',
     '1250 sample road west plano texas 75024',
     '1250 sample 75024',
+    '1250 sample third floor',
+    'got one for 1250 north sample road',
     '1400 north sample road no sorry 1250 north sample road',
   ])('%j opens the property', transcript => {
     expect(matchNames(SAMPLE_STORE, transcript)).toBe('Sample Court');
@@ -87,6 +89,9 @@ describe('addresses', () => {
     ['40 Wright Trl', 'forty right trail'],
     ['12A Elm Ter', 'twelve a elm terrace'],
     ['100-110 Elm Loop', 'one oh four elm loop'],
+    ['1400-1451 E 55th St', 'fourteen hundred east 55th street'],
+    ['40 K St, NW', 'forty kay street northwest'],
+    ['40 Elm St West Plano TX', 'forty elm street'],
     ['40 Elm St, Suite 2', 'forty elm street'],
   ])('%j opens for %j', (street, transcript) => {
     expect(matchNames({Arbor: street}, transcript)).toBe('Arbor');
@@ -114,6 +119,13 @@ describe('addresses', () => {
     ['40 Avenue B', 'forty avenue d'],
     ['40 Highway 1', 'forty highway one oh one'],
     ['12A Elm St', '12B elm street'],
+    ['1 Elm St', 'the one on elm street'],
+    ['2 Elm St', 'take me to elm street'],
+    ['250 Elm St', 'pull up to fifty elm street'],
+    ['6 Elm St', 'motel 6 on elm street'],
+    ['12 Elm St', 'apartment 12 on elm street'],
+    ['12 Elm St', 'room 12 elm street'],
+    ['40 Eastlake Ave', 'forty westlake avenue'],
     ['32 Westgate Dr', 'three two oh westgate drive'],
     ['12 Westgate Dr', 'twelve b westgate drive'],
   ])('%j does not open for %j', (street, transcript) => {
@@ -166,6 +178,12 @@ describe('names', () => {
     ['The Maxwell', 'where the heck is the maxwell thanks buddy'],
     ['The Maxwell', 'maxwell room two ten'],
     ['The Maxwell', 'max well'],
+    ['The Maxwell', 'maxwell front entrance'],
+    ['The Maxwell', 'the maxwell, elm'],
+    ['The Maxwell', 'the maxwell thanks a lot'],
+    ['Avalon Elm', 'avalon elm on elm street'],
+    ['JW Marriott', 'J.W. Marriott'],
+    ['Harbor Condo Assn', 'harbor condominium association'],
     ['Winchester Apts', 'winchester apartments'],
     ['Sedona Court Condominium', 'sedona'],
     ['Blakeley Commons', 'blakely commons'],
@@ -191,10 +209,18 @@ describe('names', () => {
     ['Cedar House', 'it is at the house'],
     ['Hotel Five', 'five'],
     ['Radio Lofts', 'listen to the radio'],
+    ['The Radio', 'listen to the radio'],
+    ['Left Bank', 'it is on the left'],
   ])('%j does not open for %j', (name, transcript) => {
     expect(
       matchTranscript(buildIndex({[name]: '40 Elm St'}), transcript).kind,
     ).not.toBe('direct');
+  });
+
+  test('a complete name amid unknown words is listed', () => {
+    expect(matchNames(SAMPLE_STORE, 'big blue maxwell thing')).toEqual([
+      'The Maxwell',
+    ]);
   });
 
   const CHAIN_STORE = {
@@ -219,6 +245,16 @@ describe('names', () => {
     expect(matchNames(CHAIN_STORE, 'the holiday inn on airport parkway')).toBe(
       'Holiday Inn Express',
     );
+  });
+
+  test('a name with its street outranks a property named after the street', () => {
+    const store = {Carlyle: '40 Lake Shore Dr', 'Lake Shore': '9 Elm St'};
+    expect(matchNames(store, 'carlyle over on lake shore')).toBe('Carlyle');
+  });
+
+  test('a street after a garbled house number does not open the property named after it', () => {
+    const store = {'Roy St Apts': '200 Roy St', Lumen: '601 Roy St'};
+    expect(matchNames(store, 'sick so is roy street')).toHaveLength(2);
   });
 
   test('a name that is also a street lists the street', () => {

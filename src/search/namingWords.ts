@@ -1,4 +1,10 @@
-import {isNumber, isNumberPart, isNumeral, readDigits} from './numbers';
+import {
+  isNumber,
+  isNumberPart,
+  isNumeral,
+  isOrdinal,
+  readDigits,
+} from './numbers';
 import {
   canPrecedeName,
   CONNECTORS,
@@ -15,7 +21,10 @@ import {
 } from './vocabulary';
 
 /** Returns the length of the unit that starts at `start`, such as "room two ten", or 0. */
-function getUnitLength(words: readonly string[], start: number): number {
+export function getUnitLength(words: readonly string[], start: number): number {
+  if (words[start + 1] === 'floor' && isOrdinal(words[start])) {
+    return 2;
+  }
   if (!isUnitDesignator(words[start])) {
     return 0;
   }

@@ -5,7 +5,7 @@ function indexWords(text: string, step: number): [string, number][] {
     .map((word, index) => [word, (index + 1) * step]);
 }
 
-const CARDINALS: ReadonlyMap<string, number> = new Map([
+export const CARDINALS: ReadonlyMap<string, number> = new Map([
   ...indexWords(
     `one two three four five six seven eight nine ten eleven twelve thirteen
      fourteen fifteen sixteen seventeen eighteen nineteen`,

@@ -21,23 +21,40 @@ export interface Street {
 }
 
 export interface Address extends Street {
-  /** Digits, or two groups of digits with a hyphen, as in "100-110". */
+  /** Digits, or two groups of digits, as in "100-110", "100/110" and "100&110". */
   houseNumber: string;
   /** The letter or the fraction of "12A" or "12 1/2". */
   houseLetter: string;
 }
 
 const HOUSE_NUMBER_PATTERN =
-  /^\s*#?(\d+(?:,\d{3})?(?:\s*[-–]\s*\d+(?![a-z\d]))?)(-?[a-z]\b|\s*½|\s+1\/2|\b)/i;
+  /^\s*#?(\d+(?:,\d{3})?(?:\s*[-–/&]\s*\d+(?![a-z\d]))?)(-?[a-z]\b|\s*½|\s+1\/2|\b)/i;
+
+const LEADING_ZEROS_PATTERN = /^0+(?=\d)/;
 
 /** Suffixes that precede the name, as in "Avenue N" and "Highway 9". */
 const LEADING_SUFFIXES = parseWordSet('avenue highway route');
 
+/** A designator before a suffix belongs to the name, as in "Valley Floor Dr". */
 function removeUnit(words: string[]): string[] {
   const unitIndex = words.findIndex(
-    (word, index) => index > 0 && isUnitDesignator(word),
+    (word, index) =>
+      index > 0 && isUnitDesignator(word) && !isSuffix(words[index + 1]),
   );
   return unitIndex < 0 ? words : words.slice(0, unitIndex);
+}
+
+/** Returns the words before the first comma or parenthesis, and the directional of "Elm St, NW". */
+function readStreetWords(text: string): string[] {
+  const [words = [], nextWords = []] = text
+    .split(/[,(]/)
+    .filter(part => part.trim())
+    .map(tokenize);
+  const [nextWord = '', ...laterWords] = nextWords;
+  const hasDirectional =
+    isDirectional(nextWord) &&
+    (laterWords.length === 0 || isUnitDesignator(laterWords[0]));
+  return removeUnit(hasDirectional ? [...words, nextWord] : words);
 }
 
 /** Each part is taken only if a name remains, so "North St" is named "north". */
@@ -61,9 +78,10 @@ function splitStreet(words: readonly string[]): Street {
 
 /** Parses a street without a house number. A unit and anything after a comma are dropped. */
 export function parseStreet(text: string): Street {
-  const streetText = text.split(',').find(part => part.trim()) ?? '';
   const street = splitStreet(
-    replaceNumberWords(removeUnit(tokenize(streetText))),
+    replaceNumberWords(readStreetWords(text)).map(word =>
+      word.replace(LEADING_ZEROS_PATTERN, ''),
+    ),
   );
   const [firstWord = '', ...otherWords] = street.nameWords;
   const isNumberedStreet =
@@ -86,7 +104,10 @@ export function parseAddress(text: string): Address {
   const [prefix = '', number = '', letter = ''] =
     HOUSE_NUMBER_PATTERN.exec(addressText) ?? [];
   return {
-    houseNumber: number.replace(/[\s,]/g, '').replace('–', '-'),
+    houseNumber: number
+      .replace(/[\s,]/g, '')
+      .replace('–', '-')
+      .replace(LEADING_ZEROS_PATTERN, ''),
     houseLetter: tokenize(letter).join(''),
     ...parseStreet(addressText.slice(prefix.length)),
   };

@@ -1,13 +1,13 @@
 import {isNumeral, replaceNumberWords} from './numbers';
-import {allowsInexactMatch, type Phrase} from './phrases';
+import {allowsInexactMatch, joinWords, type Phrase} from './phrases';
 import {CONNECTORS, isStopWord} from './stopWords';
 import {tokenize} from './tokenize';
 import {isDirectional, isSuffix, parseWordSet} from './vocabulary';
 
 /** Words that state the kind of property, which people omit. */
 export const TYPE_WORDS = parseWordSet(`
-  apartment building complex condominium cooperative homes hotel inn motel
-  suite townhomes`);
+  apartment association building complex condominium cooperative homes hotel
+  inn motel suite townhomes`);
 
 /** Words too common, in names and in conversation, to identify a property alone. */
 const GENERIC_WORDS = parseWordSet(`
@@ -19,6 +19,8 @@ export interface PropertyName {
   words: string[];
   /** Each word, and each pair of adjacent words joined. */
   phrases: Phrase[];
+  /** The text of each phrase. */
+  terms: ReadonlySet<string>;
   /** Indexes of the words that a complete name must include. */
   requiredIndexes: number[];
   /** Indexes of the words that identify the property when only part of its name is spoken. */
@@ -57,7 +59,7 @@ function createPhrase(words: readonly string[], start: number): Phrase {
   return {
     start,
     end: start + words.length,
-    text: words.join(''),
+    text: joinWords(words),
     allowsInexactMatch:
       words.every(word => isRequired(word) && !isLabel(word)) &&
       allowsInexactMatch(words),
@@ -72,14 +74,16 @@ export function parseName(
   const requiredIndexes = findIndexes(words, isRequired);
   // "Motel 6" and "Hotel Five" are not named by their number alone.
   const isTypeAndNumber = TYPE_WORDS.has(words[0] ?? '') && isNumeral(words[1]);
+  const phrases = [
+    ...words.map((word, start) => createPhrase([word], start)),
+    ...words
+      .slice(1)
+      .map((_, start) => createPhrase(words.slice(start, start + 2), start)),
+  ];
   return {
     words,
-    phrases: [
-      ...words.map((word, start) => createPhrase([word], start)),
-      ...words
-        .slice(1)
-        .map((_, start) => createPhrase(words.slice(start, start + 2), start)),
-    ],
+    phrases,
+    terms: new Set(phrases.map(({text}) => text)),
     requiredIndexes: isTypeAndNumber
       ? [0, ...requiredIndexes]
       : requiredIndexes,

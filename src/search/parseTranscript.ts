@@ -1,5 +1,5 @@
 import {findTermMatches, type TermMatch} from './lexicon';
-import {listPhrases} from './phrases';
+import {listMixedPhrases, listPhrases} from './phrases';
 import {findStreetMentions, type StreetMention} from './streetMentions';
 import type {VoiceIndex} from './voiceIndex';
 
@@ -14,7 +14,11 @@ export function parseTranscript(
   index: VoiceIndex<unknown>,
   words: readonly string[],
 ): ParsedTranscript {
-  const matches = findTermMatches(index.lexicon, listPhrases(words));
+  const phrases = listPhrases(words);
+  if (words.some(word => index.mixedStreetWords.has(word))) {
+    phrases.push(...listMixedPhrases(words));
+  }
+  const matches = findTermMatches(index.lexicon, phrases);
   const streetMatches = matches.filter(({term}) =>
     index.entriesByStreetName.has(term),
   );

@@ -6,6 +6,7 @@ import {
 } from './alignName';
 import {compareStreet} from './compareStreet';
 import {findEntriesOnNamedStreet} from './namedStreet';
+import {identifiesProperty, isCandidate, isDeliberate} from './nameEvidence';
 import {
   findLabelIndexes,
   findNameClause,
@@ -16,7 +17,12 @@ import {
 import {TYPE_WORDS} from './parseName';
 import type {ParsedTranscript} from './parseTranscript';
 import type {StreetMention} from './streetMentions';
-import {INEXACT_WEIGHT, toCandidateScore} from './thresholds';
+import {
+  CANDIDATE_THRESHOLD,
+  INEXACT_WEIGHT,
+  toCandidate,
+  toCandidateScore,
+} from './thresholds';
 import type {PropertyScore} from './types';
 import type {IndexedProperty, VoiceIndex} from './voiceIndex';
 
@@ -25,17 +31,24 @@ const PARTIAL_NAME_FACTOR = 0.97;
 
 type Entry = IndexedProperty<unknown>;
 
-/** Finds the property's own street beside its name, as in "the Hilton on Main". */
-function findOwnStreet(
+interface NameScore<T> extends PropertyScore<T> {
+  /** The score ignores naming words outside the name's clause. */
+  hasUnknownWords?: boolean;
+}
+
+/** Finds the mentions of the property's own street beside its name, as in "the Hilton on Main". */
+function findOwnStreets(
   {words, mentions}: ParsedTranscript,
   entry: Entry,
   alignment: NameAlignment,
-): StreetMention | undefined {
-  return mentions.find(
+): StreetMention[] {
+  return mentions.filter(
     mention =>
       mention.nameKey === entry.streetNameKey &&
       !mention.isOtherStreet &&
-      (mention.suffix !== '' || followsLocative(words, mention.start)) &&
+      (alignment.isComplete ||
+        mention.suffix !== '' ||
+        followsLocative(words, mention.start)) &&
       alignment.requiredPairs.some(
         ({spoken}) => !containsIndex(mention, spoken.start),
       ) &&
@@ -60,7 +73,7 @@ function getWordWeights(
   entry: Entry,
   alignment: NameAlignment,
 ): number[] {
-  const ownStreet = findOwnStreet(transcript, entry, alignment);
+  const ownStreets = findOwnStreets(transcript, entry, alignment);
   return indexes.map(index => {
     const pair = alignment.pairs.find(({spoken}) =>
       containsIndex(spoken, index),
@@ -68,26 +81,14 @@ function getWordWeights(
     if (pair) {
       return pair.isExact ? 1 : INEXACT_WEIGHT;
     }
-    const isOwnStreet =
-      ownStreet !== undefined && containsIndex(ownStreet, index);
+    const isOwnStreet = ownStreets.some(mention =>
+      containsIndex(mention, index),
+    );
     const isDescription =
       alignment.isComplete &&
       describesProperty(transcript.words[index] ?? '', entry);
     return Number(isOwnStreet || isDescription);
   });
-}
-
-/** A complete name identifies a property. A part does if it is distinctive and more than one misheard word. */
-function identifiesProperty({
-  isComplete,
-  hasDistinctiveWord,
-  isInOrder,
-  pairs,
-}: NameAlignment): boolean {
-  const isClearPart =
-    hasDistinctiveWord &&
-    (pairs.length > 1 || pairs.every(({isExact}) => isExact));
-  return isInOrder && (isComplete || isClearPart);
 }
 
 /** Returns the indexes of the words that the name must account for. */
@@ -110,13 +111,17 @@ function selectScoredIndexes(
 }
 
 function scoreName<T>(
+  index: VoiceIndex<T>,
   transcript: ParsedTranscript,
   namingIndexes: readonly number[],
   entry: IndexedProperty<T>,
-  namesOtherStreet: boolean,
-): PropertyScore<T> {
+): NameScore<T> {
   const {words, matches} = transcript;
+  const {property} = entry;
   const alignment = alignName(entry.name, matches);
+  if (!isCandidate(alignment, namingIndexes)) {
+    return {property, score: 0, canOpen: false};
+  }
   const indexes = selectScoredIndexes(words, namingIndexes, alignment);
   const weights = getWordWeights(transcript, indexes, entry, alignment);
   const meanWeight =
@@ -124,32 +129,51 @@ function scoreName<T>(
     Math.max(weights.length, 1);
   const overlap = meanWeight * (alignment.isComplete ? 1 : PARTIAL_NAME_FACTOR);
 
-  const isContradicted = weights.includes(0);
   if (
-    isContradicted ||
+    weights.includes(0) ||
     !identifiesProperty(alignment) ||
     !isNamePosition(words, alignment.spokenSpan.start)
   ) {
-    const isCandidate =
-      !isContradicted || alignment.isComplete || alignment.hasDistinctiveWord;
-    return {
-      property: entry.property,
-      score: isCandidate ? toCandidateScore(overlap) : 0,
-      canOpen: false,
-    };
+    // A complete, distinctive name is listed however many unknown words surround it.
+    const minScore =
+      alignment.isComplete && alignment.hasDistinctiveWord
+        ? CANDIDATE_THRESHOLD
+        : 0;
+    const score = Math.max(toCandidateScore(overlap), minScore);
+    return {property, score, canOpen: false};
   }
   // "Roy Street Apartments" names a property; "Roy Street" names a street.
   const isWholeName =
     alignment.isComplete && words.some(word => TYPE_WORDS.has(word));
-  // Part of a name amid unknown words can be conversation: "switch to dark mode".
-  const isClear =
-    alignment.isComplete ||
-    namingIndexes.every(index => indexes.includes(index));
+  const namesOtherStreet = findEntriesOnNamedStreet(
+    index,
+    transcript,
+    indexes,
+  ).some(other => other !== entry);
+  const hasUnknownWords = namingIndexes.some(
+    wordIndex => !indexes.includes(wordIndex),
+  );
   return {
-    property: entry.property,
+    property,
     score: overlap,
-    canOpen: isClear && (isWholeName || !namesOtherStreet),
+    hasUnknownWords,
+    canOpen:
+      isDeliberate(words, alignment, hasUnknownWords) &&
+      (isWholeName || !namesOtherStreet),
   };
+}
+
+/**
+ * A property that accounts for every word outranks those that ignore some:
+ * "the Carlyle over on Lake Shore" does not mean Lake Shore Tower.
+ */
+function demotePartialReadings<T>(scores: NameScore<T>[]): PropertyScore<T>[] {
+  const hasFullReading = scores.some(
+    ({canOpen, hasUnknownWords}) => canOpen && !hasUnknownWords,
+  );
+  return scores.map(result =>
+    hasFullReading && result.hasUnknownWords ? toCandidate(result) : result,
+  );
 }
 
 /** Scores the properties whose names share a word with the transcript. */
@@ -159,21 +183,12 @@ export function scoreNames<T>(
 ): PropertyScore<T>[] {
   const {words, matches} = transcript;
   const namingIndexes = findNamingIndexes(words);
-  const streetEntries = findEntriesOnNamedStreet(
-    index,
-    transcript,
-    namingIndexes,
-  );
   const sortedTranscript = {...transcript, matches: sortMatches(matches)};
   const entries = new Set(
     matches.flatMap(({term}) => index.entriesByNameTerm.get(term) ?? []),
   );
-  return [...entries].map(entry =>
-    scoreName(
-      sortedTranscript,
-      namingIndexes,
-      entry,
-      streetEntries.some(other => other !== entry),
-    ),
+  const scores = [...entries].map(entry =>
+    scoreName(index, sortedTranscript, namingIndexes, entry),
   );
+  return demotePartialReadings(scores);
 }

@@ -2,8 +2,8 @@ import {splitMergedOrdinal} from './mergedOrdinals';
 import {parseTranscript, type ParsedTranscript} from './parseTranscript';
 import {scoreHouseNumbers, scoreStreets} from './scoreAddresses';
 import {scoreNames} from './scoreNames';
-import {HESITATIONS} from './stopWords';
-import {toCandidateScore} from './thresholds';
+import {removeFillers} from './stopWords';
+import {toCandidate} from './thresholds';
 import {tokenize} from './tokenize';
 import type {PropertyScore} from './types';
 import type {VoiceIndex} from './voiceIndex';
@@ -22,11 +22,7 @@ function scoreMergedOrdinal<T>(
       ),
     )
     .filter(({canOpen}) => canOpen)
-    .map(result =>
-      mentions.length > 0
-        ? {...result, score: toCandidateScore(result.score), canOpen: false}
-        : result,
-    );
+    .map(result => (mentions.length > 0 ? toCandidate(result) : result));
 }
 
 /**
@@ -37,7 +33,7 @@ export function scoreTranscript<T>(
   index: VoiceIndex<T>,
   text: string,
 ): PropertyScore<T>[] {
-  const words = tokenize(text).filter(word => !HESITATIONS.has(word));
+  const words = removeFillers(tokenize(text));
   const transcript = parseTranscript(index, words);
   const addressScores = [
     ...scoreMergedOrdinal(index, transcript),

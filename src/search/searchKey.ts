@@ -1,13 +1,25 @@
-import {replaceNumberWords} from './numbers';
+import {isNumeral, replaceNumberWords} from './numbers';
 import {parseAddress} from './parseAddress';
+import {TYPE_WORDS} from './parseName';
+import {CONNECTORS} from './stopWords';
 import {splitWords, tokenize} from './tokenize';
 import type {SearchableProperty} from './types';
 
-/** "St" and "Dr" at the start of a name are titles, not suffixes. */
 const TITLES: ReadonlyMap<string, string> = new Map([
   ['street', 'saint'],
   ['drive', 'doctor'],
 ]);
+
+/** "St" and "Dr" are titles where no name precedes them: "St James", "The Inn at St Clair". */
+function findTitle(words: readonly string[]): string | undefined {
+  const firstWord = words.find(
+    word => !CONNECTORS.has(word) && !TYPE_WORDS.has(word) && !isNumeral(word),
+  );
+  const laterWord = words.find(
+    (word, index) => TITLES.has(word) && CONNECTORS.has(words[index - 1] ?? ''),
+  );
+  return TITLES.get(laterWord ?? firstWord ?? '');
+}
 
 /**
  * Returns the text that typed search scans: each word of the name and the
@@ -24,8 +36,8 @@ export function buildSearchKey({name, street}: SearchableProperty): string {
     ...address.nameWords,
     address.suffix,
     address.postDirectional,
-    TITLES.get(nameWords.find(word => word !== 'the') ?? ''),
-    TITLES.get(address.nameWords[0] ?? ''),
+    findTitle(nameWords),
+    findTitle(address.nameWords),
   ]);
   return ` ${[...words].filter(Boolean).join(' ')} `;
 }

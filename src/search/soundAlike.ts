@@ -8,16 +8,28 @@ const MIN_TWO_EDIT_LENGTH = 10;
 const MIN_FINAL_STOP_LENGTH = 6;
 const MIN_PLURAL_LENGTH = 5;
 
-/** A final stop after N is hard to hear, so "Warren" and "warrant" share a key. */
+/**
+ * Double Metaphone drops an initial W or Y, so it is restored: "Westlake" is
+ * not "Eastlake". A final stop after N is hard to hear, so "Warren" and
+ * "warrant" share a key.
+ */
 export function getPhoneticKey(word: string): string {
-  const [phoneticKey] = doubleMetaphone(word);
+  const [metaphoneKey] = doubleMetaphone(word);
+  const glide = /^(w(?=h?[aeiouy])|y(?=[aeiou]))/.exec(word)?.[0] ?? '';
+  const phoneticKey = glide + metaphoneKey;
   return word.length < MIN_FINAL_STOP_LENGTH
     ? phoneticKey
     : phoneticKey.replace(/N[TK]$/, 'N');
 }
 
-function removeSilentLetters(word: string): string {
-  return word.replace(/^w(?=r)|^k(?=n)|(?<=i)gh/g, '');
+/** Gives one spelling to letters that sound the same: "Catherine" becomes "katherine". */
+function simplifySpelling(word: string): string {
+  return word
+    .replace(/^w(?=r)|^k(?=n)|(?<=i)gh/g, '')
+    .replace(/ph/g, 'f')
+    .replace(/ck|c(?![ehiy])/g, 'k')
+    .replace(/z/g, 's')
+    .replace(/(ie|ey)$|(?!^)y/g, 'i');
 }
 
 function getFirstVowel(word: string): string {
@@ -35,15 +47,14 @@ export function isPhoneticMatch(
   phoneticKey: string,
 ): boolean {
   const isShortKey =
-    phoneticKey.replace('A', '').length <= MAX_SHORT_KEY_LENGTH;
+    phoneticKey.replace(/^[wy]?A/, '').length <= MAX_SHORT_KEY_LENGTH;
   if (isShortKey && getFirstVowel(first) !== getFirstVowel(second)) {
     return false;
   }
-  const maxDistance = Math.max(2, first.length / 3, second.length / 3);
-  return (
-    distance(removeSilentLetters(first), removeSilentLetters(second)) <=
-    maxDistance
-  );
+  const firstSpelling = simplifySpelling(first);
+  const secondSpelling = simplifySpelling(second);
+  const length = Math.max(firstSpelling.length, secondSpelling.length);
+  return distance(firstSpelling, secondSpelling) <= Math.max(2, length / 3);
 }
 
 /** True for a plural, or for a long word with one or two different letters. */

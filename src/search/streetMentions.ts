@@ -1,5 +1,7 @@
 import {readHouseNumbers, type SpokenHouseNumber} from './houseNumbers';
 import type {TermMatch} from './lexicon';
+import {isNumber} from './numbers';
+import {isStopWord} from './stopWords';
 import type {Span} from './types';
 import {isDirectional, isLetter, isSuffix} from './vocabulary';
 
@@ -24,6 +26,20 @@ function skipGapBackward(words: readonly string[], end: number): number {
   return isGapWord(words[end - 1]) ? skipGapBackward(words, end - 1) : end;
 }
 
+/**
+ * Before "on" or "at", a number is a house number only if it stands alone, so
+ * not in "Motel 6 on Elm", "room 12 on Elm" or "I ate on Elm".
+ */
+function isStandaloneNumber(
+  words: readonly string[],
+  {start, end}: Span,
+): boolean {
+  return (
+    (start === 0 || isStopWord(words[start - 1] ?? '')) &&
+    words.slice(start, end).some(isNumber)
+  );
+}
+
 function readHouse(
   words: readonly string[],
   streetStart: number,
@@ -32,7 +48,10 @@ function readHouse(
   const lastWord = words[end - 1] ?? '';
   const hasLetter =
     lastWord === 'half' || (isLetter(lastWord) && lastWord !== 'o');
-  const houseNumbers = readHouseNumbers(words, hasLetter ? end - 1 : end);
+  const houseNumbers = readHouseNumbers(
+    words,
+    hasLetter ? end - 1 : end,
+  ).filter(number => end === streetStart || isStandaloneNumber(words, number));
   return {
     houseNumbers,
     houseLetter: hasLetter && houseNumbers.length > 0 ? lastWord : '',

@@ -1,3 +1,5 @@
+import type {PropertyScore} from './types';
+
 export const DIRECT_MATCH_THRESHOLD = 0.8;
 export const DIRECT_MATCH_MARGIN = 0.15;
 export const CANDIDATE_THRESHOLD = 0.4;
@@ -19,4 +21,12 @@ export function toCandidateScore(overlap: number): number {
     ? overlap
     : CANDIDATE_THRESHOLD +
         excess * (MAX_CANDIDATE_ONLY_SCORE - CANDIDATE_THRESHOLD);
+}
+
+/** Returns the score of the same property if it may only be listed. */
+export function toCandidate<T>({
+  property,
+  score,
+}: PropertyScore<T>): PropertyScore<T> {
+  return {property, score: toCandidateScore(score), canOpen: false};
 }

@@ -23,12 +23,12 @@ const DIRECTIONAL_SPELLINGS = parseSpellings(`
  * "Saint" and "Doctor", so each pair shares a canonical word.
  */
 const SUFFIX_SPELLINGS = parseSpellings(`
-  alley aly, avenue ave av, bend bnd, boulevard blvd, bypass byp,
+  alley aly, avenue ave av, bend bnd, boulevard blvd bl boul, bypass byp,
   causeway cswy, center ctr centre, circle cir, commons common cmn cmns,
-  court ct, cove cv, creek crk, crescent cres, crossing xing,
+  court ct crt, cove cv, creek crk, crescent cres, crossing xing,
   drive dr doctor, expressway expy, extension ext, freeway fwy,
   gardens gdns, glen gln, grove grv, heights hts, highway hwy, hollow holw,
-  landing lndg, lane ln, loop, manor mnr, parkway pkwy pky, pass, path, pike,
+  landing lndg, lane ln, loop, manor mnr, parkway pkwy pky pkway, pass, path, pike,
   place pl, plaza plz, point pt pointe, ridge rdg, road rd rode, route rte, row,
   run, square sq, street st str saint, terrace ter terr, trace trce,
   trail trl, turnpike tpke, walk, way wy weigh`);
@@ -38,7 +38,7 @@ const UNIT_SPELLINGS = parseSpellings(`
   suite suites ste, unit`);
 
 const OTHER_SPELLINGS = parseSpellings(`
-  condominium condominiums condo condos, cooperative coop, fort ft,
+  association assn assoc, condominium condominiums condo condos, cooperative coop, fort ft,
   fourth forth, junior jr, mount mt, mountain mtn, senior sr,
   two ii, three iii, four iv`);
 
@@ -48,6 +48,21 @@ const CANONICAL_WORDS: ReadonlyMap<string, string> = new Map([
   ...UNIT_SPELLINGS,
   ...OTHER_SPELLINGS,
 ]);
+
+/** Each spelling that is shorter than its canonical word, such as "blvd", with that word. */
+export const ABBREVIATIONS: readonly [string, string][] = [
+  ...CANONICAL_WORDS,
+].filter(
+  ([spelling, word]) => spelling.length < word.length && spelling !== 'saint',
+);
+
+const LETTERS = parseWordSet(
+  'a b c d east f g h i j k l m north o p q r south t u v west x y z',
+);
+
+const LETTERS_BY_HOMOPHONE = parseSpellings(`
+  b be bee, c sea see, d dee, g gee, i eye, j jay, k kay, l el elle, m em,
+  o oh, p pea, q cue queue, r are, t tea tee, u you, v vee, y why`);
 
 export function getCanonicalWord(word: string): string {
   return CANONICAL_WORDS.get(word) ?? word;
@@ -67,5 +82,10 @@ export function isUnitDesignator(word = ''): boolean {
 
 /** Accepts "north", "south", "east" and "west", the canonical words of N, S, E and W. */
 export function isLetter(word = ''): boolean {
-  return /^([a-z]|north|south|east|west)$/.test(word);
+  return LETTERS.has(word);
+}
+
+/** Returns the letter that `word` sounds like: "kay" gives "k". */
+export function findHomophoneLetter(word = ''): string | undefined {
+  return word.length > 1 ? LETTERS_BY_HOMOPHONE.get(word) : undefined;
 }

@@ -1,4 +1,5 @@
-import {expandHouseNumber} from './houseNumbers';
+import {separateCity} from './locality';
+import {expandHouseNumber} from './houseNumberRanges';
 import {addTerm, appendValue, createLexicon, type Lexicon} from './lexicon';
 import {isNumeral} from './numbers';
 import {getStreetNameKey, parseAddress, type Address} from './parseAddress';
@@ -23,12 +24,14 @@ export interface VoiceIndex<T> {
   entriesByStreetName: Map<string, IndexedProperty<T>[]>;
   entriesByStreetWord: Map<string, IndexedProperty<T>[]>;
   entriesByNameTerm: Map<string, IndexedProperty<T>[]>;
+  /** The other words of street names that hold a number: "highway" for "Highway 101". */
+  mixedStreetWords: Set<string>;
 }
 
 function parseProperty<T extends SearchableProperty>(
   property: T,
 ): IndexedProperty<T> {
-  const address = parseAddress(property.street);
+  const address = parseAddress(separateCity(property.street, property.city));
   const cityWords = tokenize(property.city);
   return {
     property,
@@ -55,6 +58,9 @@ function addEntry<T>(index: VoiceIndex<T>, entry: IndexedProperty<T>): void {
 
   for (const word of address.nameWords) {
     appendValue(index.entriesByStreetWord, word, entry);
+    if (!isNumeral(word) && address.nameWords.some(isNumeral)) {
+      index.mixedStreetWords.add(word);
+    }
   }
 
   for (const {start, end, text, allowsInexactMatch} of name.phrases) {
@@ -78,6 +84,7 @@ export function buildVoiceIndex<T extends SearchableProperty>(
     entriesByStreetName: new Map(),
     entriesByStreetWord: new Map(),
     entriesByNameTerm: new Map(),
+    mixedStreetWords: new Set(),
   };
   for (const property of properties) {
     addEntry(index, parseProperty(property));
