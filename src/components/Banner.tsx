@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {type Tone, TONE_STYLES} from '@/theme/tones';
 
 import {AppText} from './AppText';
@@ -25,17 +26,22 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const {backgroundClass, textClass, iconColor} = TONE_STYLES[tone];
+  const {hasLargeText} = useLayoutSize();
+  const actionButton = action && <TextButton tone={tone} {...action} />;
+
   return (
-    <View
-      className={`flex-row items-center gap-2.5 rounded-[14px] px-3.5 ${backgroundClass}`}>
-      <Icon icon={icon} color={iconColor} size={18} />
-      <AppText
-        variant="secondary"
-        aria-label={accessibilityLabel}
-        className={`flex-1 py-3 font-inter-medium ${textClass}`}>
-        {message}
-      </AppText>
-      {action && <TextButton tone={tone} {...action} />}
+    <View className={`rounded-[14px] px-3.5 ${backgroundClass}`}>
+      <View className="flex-row items-center gap-2.5">
+        <Icon icon={icon} color={iconColor} size={18} />
+        <AppText
+          variant="secondary"
+          aria-label={accessibilityLabel}
+          className={`flex-1 py-3 font-inter-medium ${textClass}`}>
+          {message}
+        </AppText>
+        {!hasLargeText && actionButton}
+      </View>
+      {hasLargeText && <View className="items-end">{actionButton}</View>}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useLayoutSize} from '@/hooks/useLayoutSize';
+
 const TITLE_WIDTH_CLASSES = [
   'w-3/4',
   'w-1/2',
@@ -11,6 +13,7 @@ const TITLE_WIDTH_CLASSES = [
 ];
 
 export function ListSkeleton(): ReactElement {
+  const {isNarrow} = useLayoutSize();
   return (
     <View
       accessible
@@ -21,7 +24,9 @@ export function ListSkeleton(): ReactElement {
         <View
           key={widthClass}
           className="h-[76px] flex-row items-center gap-3 border-b border-border">
-          <View className="h-11 w-11 rounded-[13px] bg-surface" />
+          {!isNarrow && (
+            <View className="h-11 w-11 rounded-[13px] bg-surface" />
+          )}
           <View className="flex-1 gap-2.5">
             <View className={`h-4 rounded-badge bg-surface ${widthClass}`} />
             <View className="h-3 w-1/3 rounded-badge bg-surface" />

@@ -24,7 +24,7 @@ export function SearchField({
   onQueryChange,
   action,
 }: SearchFieldProps): ReactElement {
-  const {isNarrow} = useLayoutSize();
+  const {isNarrow, hasLargeText} = useLayoutSize();
   const clearButton = (
     <IconButton
       icon={CircleX}
@@ -38,7 +38,7 @@ export function SearchField({
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={hasLargeText ? 'Search' : label}
       value={query}
       onChangeText={onQueryChange}
       maxLength={MAX_QUERY_LENGTH}

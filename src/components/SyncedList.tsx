@@ -13,9 +13,11 @@ import type {CachedProperty} from '@/atoms/cache';
 import {cacheStatusAtom} from '@/atoms/syncStatus';
 import {useRefreshControl} from '@/hooks/useRefreshControl';
 
+import {DroppedEditsBanner} from './DroppedEditsBanner';
 import {EmptyState} from './EmptyState';
 import {FirstLoadFailure} from './FirstLoadFailure';
 import {ListSkeleton} from './ListSkeleton';
+import {OfflineBanner} from './OfflineBanner';
 import {ScrollContent} from './ScrollContent';
 
 /** FlashList would otherwise keep the first visible row in place when the filter changes. */
@@ -28,6 +30,8 @@ interface SyncedListProps {
   renderItem: ListRenderItem<CachedProperty>;
   /** Shown when there are no properties and query is blank. */
   emptyState: ReactElement;
+  /** Shown with the offline and dropped-edit banners. They scroll with the list, so they cannot crowd it out. */
+  banner?: ReactElement;
   footer?: ReactElement;
 }
 
@@ -37,6 +41,7 @@ export function SyncedList({
   query,
   renderItem,
   emptyState,
+  banner,
   footer,
 }: SyncedListProps): ReactElement {
   const cacheStatus = useAtomValue(cacheStatusAtom);
@@ -48,12 +53,21 @@ export function SyncedList({
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [query]);
 
+  const banners = (
+    <View className="gap-2">
+      <OfflineBanner />
+      {banner}
+      <DroppedEditsBanner />
+    </View>
+  );
+
   if (cacheStatus === 'loading') {
     return <ListSkeleton />;
   }
   if (cacheStatus === 'failed') {
     return (
       <ScrollContent>
+        {banners}
         <FirstLoadFailure />
       </ScrollContent>
     );
@@ -61,6 +75,7 @@ export function SyncedList({
   if (properties.length === 0) {
     return (
       <ScrollContent refreshControl={refreshControl}>
+        {banners}
         {query.trim() === '' ? (
           emptyState
         ) : (
@@ -81,6 +96,7 @@ export function SyncedList({
         renderItem={renderItem}
         keyExtractor={getPropertyId}
         refreshControl={refreshControl}
+        ListHeaderComponent={banners}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"

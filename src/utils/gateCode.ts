@@ -1,5 +1,5 @@
 const MAX_GATE_CODE_LENGTH = 20;
-const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Cf}\p{Zl}\p{Zp}]/u;
+const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Cf}\p{Cs}\p{Zl}\p{Zp}]/u;
 
 const SPOKEN_CHARACTERS: Record<string, string> = {
   '#': 'pound',

@@ -34,7 +34,7 @@ export function AccessCodeScreen(): ReactElement {
         onContentSizeChange={scrollFormAboveKeyboard}
         className={isShort ? 'gap-5 pb-0 pt-5' : 'gap-9 pb-0 pt-16'}>
         <View className="gap-2">
-          <AppLogo />
+          {!(isShort && isSessionRevoked) && <AppLogo />}
           <AppText
             variant="title"
             role="heading"

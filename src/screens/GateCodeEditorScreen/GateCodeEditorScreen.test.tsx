@@ -56,6 +56,7 @@ it('prefills the pending code', async () => {
 it.each([
   ['1'.repeat(21), 'Use at most 20 characters'],
   ['12\t34', /hidden character/],
+  ['12\ud83d', /hidden character/],
 ])('refuses %p', async (code, message) => {
   await openEditor();
 

@@ -4,9 +4,7 @@ import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
 import type {CachedProperty} from '@/atoms/cache';
-import {DroppedEditsBanner} from '@/components/DroppedEditsBanner';
 import {EmptyState} from '@/components/EmptyState';
-import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {SearchField} from '@/components/SearchField';
 import {SyncedList} from '@/components/SyncedList';
@@ -36,7 +34,7 @@ export function GateCodesScreen(): ReactElement {
 
   return (
     <Screen>
-      <View className="gap-3 px-5 pb-1">
+      <View className="gap-3 px-5 pb-2.5">
         <GateCodesHeader gateCount={gatedProperties.length} />
         {(gatedProperties.length > 0 || query !== '') && (
           <SearchField
@@ -45,8 +43,6 @@ export function GateCodesScreen(): ReactElement {
             onQueryChange={setQuery}
           />
         )}
-        <OfflineBanner />
-        <DroppedEditsBanner />
       </View>
       <SyncedList
         properties={matchingProperties}

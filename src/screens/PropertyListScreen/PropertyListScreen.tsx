@@ -6,9 +6,7 @@ import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 
 import {type CachedProperty, propertiesAtom} from '@/atoms/cache';
-import {DroppedEditsBanner} from '@/components/DroppedEditsBanner';
 import {IconButton} from '@/components/IconButton';
-import {OfflineBanner} from '@/components/OfflineBanner';
 import {PropertyRow} from '@/components/PropertyRow';
 import {Screen} from '@/components/Screen';
 import {SearchField} from '@/components/SearchField';
@@ -53,7 +51,7 @@ export function PropertyListScreen(): ReactElement {
 
   return (
     <Screen>
-      <View className="gap-3 px-5 pb-1">
+      <View className="gap-3 px-5 pb-2.5">
         <PropertyListHeader propertyCount={properties.length} />
         {isSearchable && (
           <SearchField
@@ -70,15 +68,13 @@ export function PropertyListScreen(): ReactElement {
             }
           />
         )}
-        <OfflineBanner />
-        <UnresolvedEditsBanner onReview={openProperty} />
-        <DroppedEditsBanner />
       </View>
       <SyncedList
         properties={matchingProperties}
         query={query}
         renderItem={renderRow}
         emptyState={<NoProperties />}
+        banner={<UnresolvedEditsBanner onReview={openProperty} />}
         footer={LIST_FOOTER}
       />
       {isSearchable && <VoiceSearchButton onPress={openVoiceSearch} />}

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
+import {ApiError} from '@/api/ApiError';
 import {lockedUntilAtom} from '@/atoms/unlockAttempts';
 import {Button} from '@/components/Button';
 import {ErrorBanner} from '@/components/ErrorBanner';
@@ -51,7 +52,7 @@ export function UnlockForm(): ReactElement {
               ? undefined
               : '6 to 12 letters and digits. Ask your manager.'
           }
-          isInvalid={unlockMutation.isError}
+          isInvalid={unlockMutation.error instanceof ApiError}
           autoFocus
           submitBehavior="submit"
           className="text-[20px] tracking-[3px]"

@@ -5,6 +5,7 @@ import {type TextInput, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {CodeField} from '@/components/CodeField';
 import {IconButton} from '@/components/IconButton';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {fitCodeFontSize} from '@/utils/fitCodeFontSize';
 
 import {ExtraKey} from './ExtraKey';
@@ -32,6 +33,7 @@ export function GateCodeInput({
   onSubmit,
 }: GateCodeInputProps): ReactElement {
   const {width} = useWindowDimensions();
+  const {hasLargeText} = useLayoutSize();
   const inputRef = useRef<TextInput>(null);
   const [isPhonePad, setIsPhonePad] = useState(
     PHONE_PAD_CODE_PATTERN.test(code),
@@ -94,7 +96,7 @@ export function GateCodeInput({
           )
         }
       />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <ExtraKey
           label="#"
           accessibilityLabel="pound"
@@ -110,7 +112,9 @@ export function GateCodeInput({
           accessibilityLabel={isPhonePad ? 'Show letters' : 'Show numbers'}
           onPress={switchKeyboard}
         />
-        <AppText variant="secondary" className="flex-1 text-right">
+        <AppText
+          variant="secondary"
+          className={hasLargeText ? undefined : 'flex-1 text-right'}>
           Blank means no gate
         </AppText>
       </View>

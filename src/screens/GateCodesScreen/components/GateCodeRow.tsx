@@ -17,7 +17,7 @@ import {mergeClasses} from '@/theme/mergeClasses';
 import {runAfterKeyboardHides} from '@/utils/runAfterKeyboardHides';
 
 /** A longer code gets a line of its own. */
-const MAX_INLINE_CODE_LENGTH = 9;
+const MAX_INLINE_CODE_LENGTHS = {narrow: 6, regular: 9};
 
 /** A conflict is resolved in its prompt, and a failed edit is retried on Property Detail. */
 const ROUTES_BY_EDIT_STATE = {
@@ -33,10 +33,12 @@ export const GateCodeRow = memo(function GateCodeRowView({
   property: Property;
 }): ReactElement {
   const navigation = useNavigation();
-  const {hasLargeText} = useLayoutSize();
+  const {hasLargeText, isNarrow} = useLayoutSize();
   const {record, pendingEdit, displayedCode} = useGateCode(property.id);
   const isStacked =
-    hasLargeText || (displayedCode ?? '').length > MAX_INLINE_CODE_LENGTH;
+    hasLargeText ||
+    (displayedCode ?? '').length >
+      MAX_INLINE_CODE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
   const routeName =
     pendingEdit === null
       ? 'GateCodeEditor'

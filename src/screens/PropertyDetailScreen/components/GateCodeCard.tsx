@@ -11,6 +11,7 @@ import {Icon} from '@/components/Icon';
 import {LabelledCode} from '@/components/LabelledCode';
 import {UpdatedTime} from '@/components/UpdatedTime';
 import {useGateCode} from '@/hooks/useGateCode';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {fitCodeFontSize} from '@/utils/fitCodeFontSize';
 
 import {useIsEditDelayed} from '../hooks/useIsEditDelayed';
@@ -23,10 +24,11 @@ export function GateCodeCard({propertyId}: {propertyId: string}): ReactElement {
   const {record, pendingEdit, displayedCode} = useGateCode(propertyId);
   const isEditDelayed = useIsEditDelayed(pendingEdit);
   const {width} = useWindowDimensions();
+  const {isNarrow} = useLayoutSize();
   const fontSize = displayedCode
     ? fitCodeFontSize(displayedCode, {
         availableWidth: width - HORIZONTAL_INSET,
-        minFontSize: 32,
+        minFontSize: 18,
         maxFontSize: 60,
       })
     : BLANK_CODE_FONT_SIZE;
@@ -36,7 +38,9 @@ export function GateCodeCard({propertyId}: {propertyId: string}): ReactElement {
       <CodeChangeHighlight propertyId={propertyId} code={displayedCode} />
       <View className="min-h-[22px] flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="flex-row items-center gap-1.5">
-          <Icon icon={KeyRound} color="codeTextSecondary" size={15} />
+          {!isNarrow && (
+            <Icon icon={KeyRound} color="codeTextSecondary" size={15} />
+          )}
           <AppText variant="caption" className="text-code-text-secondary">
             Gate code
           </AppText>

@@ -26,20 +26,28 @@ export function PropertyHeading({
 }: {
   property: Property;
 }): ReactElement {
-  const {isShort} = useLayoutSize();
+  const {isShort, hasLargeText} = useLayoutSize();
+  const isStacked = hasLargeText || property.name.length > MAX_HEADING_LENGTH;
   return (
     <View className="gap-0.5">
-      <View className="flex-row items-center gap-3">
+      <View
+        className={
+          isStacked
+            ? 'flex-col-reverse items-start gap-1.5'
+            : 'flex-row items-center gap-3'
+        }>
         <AppText
           variant={getNameVariant(property.name, isShort)}
           role="heading"
           maxFontSizeMultiplier={1.4}
-          className="flex-1">
+          className={isStacked ? 'self-stretch' : 'flex-1'}>
           {property.name}
         </AppText>
         <PropertyTypeBadge type={property.type} />
       </View>
-      <AppText variant="description">{formatAddress(property)}</AppText>
+      <AppText variant="description" maxFontSizeMultiplier={1.4}>
+        {formatAddress(property)}
+      </AppText>
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function VoiceSearchButton({
   }
   return (
     <View
-      className="absolute bottom-4 self-center rounded-full bg-background"
+      className="absolute bottom-4 max-w-[92%] self-center rounded-full bg-background"
       style={FLOATING_SHADOW}>
       <Button
         label="Say an address"
