@@ -35,6 +35,18 @@ it('confirms a save', async () => {
   expect(screen.getByText('Gate code saved')).toBeOnTheScreen();
 });
 
+it('keeps the typed code when the phone cannot store the edit', async () => {
+  const app = await openSampleCourt();
+  jest.spyOn(app.services.dataStorage, 'setItem').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+
+  await saveGateCode('#9999');
+
+  expect(screen.getByText(/Couldn't save on this phone/)).toBeOnTheScreen();
+  expect(getInput()).toHaveDisplayValue('#9999');
+});
+
 it('disables Save while the code equals the prefilled one', async () => {
   await openEditor();
 

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {ConfirmationPrompt} from '@/components/ConfirmationPrompt';
+import {ErrorBanner} from '@/components/ErrorBanner';
 import {Sheet} from '@/components/Sheet';
 import {SheetHeader} from '@/components/SheetHeader';
 import {justSavedPropertyIdAtom} from '@/hooks/useConflictPrompt';
@@ -36,6 +37,7 @@ export function GateCodeEditorScreen({
 
   const [code, setCode] = useState(initialCode ?? '');
   const [step, setStep] = useState<EditorStep>('edit');
+  const [hasStorageError, setHasStorageError] = useState(false);
   const newCode = code.trim();
   const errorMessage = validateGateCode(code);
   const canSave = errorMessage === undefined && newCode !== initialCode;
@@ -52,7 +54,17 @@ export function GateCodeEditorScreen({
 
   const saveCode = (): void => {
     setJustSavedPropertyId(propertyId);
-    sync.enqueueEdit({propertyId, newCode, baseVersion: record?.version ?? 0});
+    try {
+      sync.enqueueEdit({
+        propertyId,
+        newCode,
+        baseVersion: record?.version ?? 0,
+      });
+    } catch {
+      setHasStorageError(true);
+      setStep('edit');
+      return;
+    }
     closeEditor();
   };
 
@@ -81,6 +93,9 @@ export function GateCodeEditorScreen({
       {step === 'edit' && (
         <>
           <SheetHeader title="Edit gate code" subtitle={propertyName} />
+          {hasStorageError && (
+            <ErrorBanner message="Couldn't save on this phone. Free up some storage and try again." />
+          )}
           <View>
             <GateCodeInput
               code={code}
