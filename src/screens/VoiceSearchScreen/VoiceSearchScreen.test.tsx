@@ -88,6 +88,36 @@ it('opens one screen for a run of partial results', async () => {
   expect(screen.getByLabelText('Search name or address')).toBeOnTheScreen();
 });
 
+it('does not claim to listen before the microphone is open', async () => {
+  const {recognizer} = await launchWithPermission();
+  recognizer.start = () => new Promise(() => {});
+
+  await pressButton('Say an address');
+
+  expect(screen.getByText('Getting ready…')).toBeOnTheScreen();
+});
+
+it('only lists the match of a transcript that an error cut short', async () => {
+  const {recognizer} = await openVoiceSearch();
+  await runEvent(() => recognizer.emitPartialResult('1250 north sample'));
+
+  await runEvent(() => recognizer.emitError('network'));
+
+  expect(screen.getByText('Is it this one?')).toBeOnTheScreen();
+});
+
+it('does not open the microphone if the app enters the background during the permission check', async () => {
+  const {recognizer, services} = await launchWithPermission();
+  services.voicePermissions.check = () =>
+    new Promise(resolve => setTimeout(resolve, 500, true));
+  await pressButton('Say an address');
+
+  await runEvent(() => services.appLifecycle.setForeground(false));
+  await advanceTime(500);
+
+  expect(recognizer.startCalls).toEqual([]);
+});
+
 it('opens the chosen candidate', async () => {
   const {recognizer} = await openVoiceSearch();
   await runEvent(() => recognizer.emitFinalResult('sample road'));

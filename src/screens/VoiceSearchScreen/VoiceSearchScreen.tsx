@@ -35,7 +35,7 @@ export function VoiceSearchScreen({
   return (
     <Sheet>
       {match(state)
-        .with({step: 'starting'}, () => <ListeningView transcript="" />)
+        .with({step: 'starting'}, () => <ListeningView transcript={null} />)
         .with(
           {step: 'listening'},
           {step: 'matched', match: {kind: 'direct'}},

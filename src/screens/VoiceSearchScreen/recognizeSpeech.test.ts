@@ -13,6 +13,7 @@ async function startRecognition(recognizer = createFakeSpeechRecognizer()) {
   const result = recognizeSpeech(recognizer, {
     contextualStrings: [],
     signal: controller.signal,
+    onStart() {},
     onTranscriptChange,
   });
   await jest.advanceTimersByTimeAsync(0);
@@ -29,6 +30,7 @@ it('returns every alternative of the final result', async () => {
   expect(await result).toEqual({
     status: 'recognized',
     transcripts: ['12:50 sample', '1250 sample'],
+    isTruncated: false,
   });
 });
 

@@ -14,13 +14,16 @@ export const TOTAL_TIMEOUT_MS = 15_000;
 export const FINAL_RESULT_TIMEOUT_MS = 800;
 
 export type RecognitionResult =
-  | {status: 'recognized'; transcripts: string[]}
+  /** isTruncated: an error or the total timeout ended the attempt, possibly in mid-utterance. */
+  | {status: 'recognized'; transcripts: string[]; isTruncated: boolean}
   | {status: 'failed'; errorKind: SpeechErrorKind}
   | {status: 'aborted'};
 
 export interface RecognitionRequest {
   contextualStrings: string[];
   signal: AbortSignal;
+  /** The microphone is open. */
+  onStart(): void;
   onTranscriptChange(transcript: string): void;
 }
 
@@ -57,7 +60,7 @@ export async function recognizeSpeech(
 function runAttempt(
   recognizer: SpeechRecognizer,
   options: SpeechOptions,
-  {signal, onTranscriptChange}: RecognitionRequest,
+  {signal, onStart, onTranscriptChange}: RecognitionRequest,
 ): Promise<RecognitionResult> {
   if (signal.aborted) {
     return Promise.resolve({status: 'aborted'});
@@ -66,8 +69,12 @@ function runAttempt(
   return new Promise(resolve => {
     let phase: 'listening' | 'stopping' | 'ended' = 'listening';
     let latestTranscripts: string[] = [];
+    let isTruncated = false;
     let phaseTimer = setTimeout(stopListening, NO_SPEECH_TIMEOUT_MS);
-    const totalTimer = setTimeout(stopListening, TOTAL_TIMEOUT_MS);
+    const totalTimer = setTimeout(() => {
+      isTruncated = phase === 'listening';
+      stopListening();
+    }, TOTAL_TIMEOUT_MS);
 
     function endAttempt(result: RecognitionResult): void {
       if (phase === 'ended') {
@@ -90,7 +97,11 @@ function runAttempt(
     function finishAttempt(errorKind: SpeechErrorKind): void {
       endAttempt(
         latestTranscripts.length > 0
-          ? {status: 'recognized', transcripts: latestTranscripts}
+          ? {
+              status: 'recognized',
+              transcripts: latestTranscripts,
+              isTruncated: isTruncated || errorKind !== 'noSpeech',
+            }
           : {status: 'failed', errorKind},
       );
     }
@@ -135,6 +146,11 @@ function runAttempt(
         },
         onError: errorKind =>
           finishAttempt(phase === 'stopping' ? 'noSpeech' : errorKind),
+      })
+      .then(() => {
+        if (phase === 'listening' && latestTranscripts.length === 0) {
+          onStart();
+        }
       })
       .catch(() => finishAttempt('service'));
   });

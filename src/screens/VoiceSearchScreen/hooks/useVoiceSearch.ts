@@ -30,6 +30,15 @@ export interface VoiceSearch {
   acceptDisclosure(): Promise<void>;
 }
 
+/** A truncated "40 oak hill road" would otherwise open 40 Oak St. */
+function requireConfirmation(
+  match: MatchResult<CachedProperty>,
+): MatchResult<CachedProperty> {
+  return match.kind === 'direct'
+    ? {kind: 'candidates', properties: [match.property]}
+    : match;
+}
+
 /** Runs a voice search from mount. Unmounting or leaving the app releases the microphone. */
 export function useVoiceSearch(): VoiceSearch {
   const {speechRecognizer, voicePermissions, appLifecycle} = useServices();
@@ -53,6 +62,7 @@ export function useVoiceSearch(): VoiceSearch {
     attempt.current?.abort();
     attempt.current = new AbortController();
     const {signal} = attempt.current;
+    setState({step: 'starting'});
 
     const permission = await resolvePermissions().catch(() => 'denied');
     if (signal.aborted) {
@@ -67,10 +77,10 @@ export function useVoiceSearch(): VoiceSearch {
       return;
     }
 
-    setState({step: 'listening', transcript: ''});
     const result = await recognizeSpeech(speechRecognizer, {
       contextualStrings: getContextualStrings(store.get(propertiesAtom)),
       signal,
+      onStart: () => setState({step: 'listening', transcript: ''}),
       onTranscriptChange: transcript => {
         setState({step: 'listening', transcript});
         // Builds the index while the driver is still speaking.
@@ -87,7 +97,7 @@ export function useVoiceSearch(): VoiceSearch {
       setState({
         step: 'matched',
         transcript: result.transcripts[0] ?? '',
-        match,
+        match: result.isTruncated ? requireConfirmation(match) : match,
       });
     }
   }, [resolvePermissions, speechRecognizer, store]);
@@ -102,14 +112,14 @@ export function useVoiceSearch(): VoiceSearch {
     return () => attempt.current?.abort();
   }, [startSearch]);
 
-  const isListening = state.step === 'listening';
+  const isActive = state.step === 'starting' || state.step === 'listening';
   const isPermissionDenied =
     state.step === 'failed' && state.failure === 'permission';
 
   useEffect(
     () =>
       appLifecycle.subscribe(async isForeground => {
-        if (!isForeground && isListening) {
+        if (!isForeground && isActive) {
           attempt.current?.abort();
           setState({step: 'failed', failure: 'interrupted'});
         } else if (isForeground && isPermissionDenied) {
@@ -120,13 +130,7 @@ export function useVoiceSearch(): VoiceSearch {
           }
         }
       }),
-    [
-      appLifecycle,
-      isListening,
-      isPermissionDenied,
-      startSearch,
-      voicePermissions,
-    ],
+    [appLifecycle, isActive, isPermissionDenied, startSearch, voicePermissions],
   );
 
   return {state, startSearch, acceptDisclosure};
