@@ -91,3 +91,17 @@ test('dragging the pin north-east raises both coordinates', async ({
     .poll(() => getDegrees('Longitude'))
     .toBeGreaterThan(SAMPLE_COURT.coordinates!.lng);
 });
+
+test('on a narrow phone, Save is as wide as Save and add another', async ({
+  phone,
+  store,
+}) => {
+  await phone.page.setViewportSize({width: 320, height: 568});
+  await phone.unlockAsManager(store);
+
+  await phone.getButton('Add property').first().click();
+
+  const getWidth = async (name: string) =>
+    (await phone.getButton(name).boundingBox())!.width;
+  expect(await getWidth('Save')).toBe(await getWidth('Save and add another'));
+});

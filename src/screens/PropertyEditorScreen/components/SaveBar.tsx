@@ -46,7 +46,7 @@ export function SaveBar({
   return (
     <BottomBar>
       {!isKeyboardVisible && <ManagerRequestBanner error={error} />}
-      <FieldRow weights={[1, hasSecondButton ? 0 : 1]}>
+      <FieldRow weights={[1, hasSecondButton && !isNarrow ? 0 : 1]}>
         {hasSecondButton && (
           <Button
             variant="secondary"
@@ -58,7 +58,7 @@ export function SaveBar({
           label={stepLabel ?? 'Save'}
           isBusy={step !== null}
           onPress={onSave}
-          className={isNarrow ? undefined : 'px-7'}
+          className="grow px-7"
         />
       </FieldRow>
     </BottomBar>
