@@ -22,10 +22,10 @@ export function PropertyEditorScreen({
   const services = useServices();
   const store = useStore();
 
-  const createNewDraft = (city = '', postcode = ''): PropertyDraft => ({
+  const createNewDraft = (city = ''): PropertyDraft => ({
     propertyId: services.createUuid(),
     savedProperty: null,
-    initialValues: {...BLANK_FORM_VALUES, city, postcode},
+    initialValues: {...BLANK_FORM_VALUES, city},
   });
 
   // The cache is read once, so that a refresh cannot replace what the manager typed.
@@ -45,8 +45,9 @@ export function PropertyEditorScreen({
   });
   const [draft, setDraft] = useState(firstDraft);
 
-  const startNextDraft = ({city, postcode}: PropertyFormValues): void =>
-    setDraft(createNewDraft(city, postcode));
+  // Not the postcode: it varies within a delivery area, and Navigate uses it for a property without a pin.
+  const startNextDraft = ({city}: PropertyFormValues): void =>
+    setDraft(createNewDraft(city));
 
   if (draft === undefined) {
     return <RemovedProperty />;

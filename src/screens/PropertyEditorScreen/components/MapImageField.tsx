@@ -5,7 +5,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 
-import type {Property} from '@/api/types';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {FieldRow} from '@/components/FieldRow';
@@ -13,6 +12,7 @@ import {IconButton} from '@/components/IconButton';
 import {Section} from '@/components/Section';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
+import {useProperty} from '@/hooks/useProperty';
 import {useServices} from '@/services/ServicesContext';
 
 import type {PropertyFormValues} from '../form/propertyFormValues';
@@ -29,16 +29,18 @@ const FAILURE_MESSAGES: Record<PickFailure, string> = {
 };
 
 interface MapImageFieldProps {
-  savedProperty: Property | null;
+  propertyId: string;
   picker: MapImagePicker;
 }
 
 export function MapImageField({
-  savedProperty,
+  propertyId,
   picker: {pickImage, isCompressing, failure},
 }: MapImageFieldProps): ReactElement {
   const {voicePermissions} = useServices();
   const {isNarrow} = useLayoutSize();
+  // The current record: a map that another manager replaced is no longer on the phone.
+  const savedProperty = useProperty(propertyId);
   const setFormValues = useSetFormValues();
   const [pickedImage, mapImagePath] = useWatch<
     PropertyFormValues,

@@ -29,7 +29,7 @@ function MapImage({
 function SavedMap({property}: {property: Property}): ReactElement {
   const {state, markUnreadable, retryDownload} = usePropertyMap(property);
   return state.status === 'stored' ? (
-    <MapImage uri={state.uri} onError={markUnreadable} />
+    <MapImage key={state.uri} uri={state.uri} onError={markUnreadable} />
   ) : (
     <MapPlaceholder status={state.status} onRetry={retryDownload} />
   );

@@ -47,7 +47,7 @@ export function PropertyForm({
           <NameFields hasGateCode={isNew} autoFocus={autoFocus} />
           <AddressFields propertyId={draft.propertyId} />
           <PositionFields />
-          <MapImageField savedProperty={draft.savedProperty} picker={picker} />
+          <MapImageField propertyId={draft.propertyId} picker={picker} />
           <NotesField />
           {!isNew && (
             <Button

@@ -1,10 +1,15 @@
-import {ApiError} from '@/api/ApiError';
-import type {PropertyUpdate} from '@/api/types';
-import {gateCodesAtom} from '@/atoms/cache';
+import {ApiError, NetworkError} from '@/api/ApiError';
+import type {Property, PropertyUpdate} from '@/api/types';
+import {gateCodesAtom, propertiesByIdAtom} from '@/atoms/cache';
 import {hasRefreshFailedAtom} from '@/atoms/syncStatus';
 import type {AppRuntime} from '@/runtime';
 import type {ImagePicker, LocalImage} from '@/services/ImagePicker';
 
+import {
+  type FieldName,
+  listChangedFields,
+  mergeFields,
+} from './propertyChanges';
 import {
   buildPropertyUpdate,
   type PropertyFormValues,
@@ -22,7 +27,8 @@ export type PropertySaver = (
 
 interface PropertySaverOptions {
   propertyId: string;
-  isNew: boolean;
+  /** The record when the editor opened; null for a new property. */
+  savedProperty: Property | null;
   runtime: Pick<AppRuntime, 'api' | 'store' | 'sync'>;
   imagePicker: ImagePicker;
 }
@@ -30,12 +36,14 @@ interface PropertySaverOptions {
 /** Returns the function that saves one property. A retry repeats no upload and creates no duplicate. */
 export function createPropertySaver({
   propertyId,
-  isNew,
+  savedProperty,
   runtime: {api, store, sync},
   imagePicker,
 }: PropertySaverOptions): PropertySaver {
   const uploadedPathsByUri = new Map<string, string>();
+  // An attempt whose response was lost may have been applied, so both sets span all attempts.
   const sentGateCodes = new Set<string>();
+  const changedFieldNames = new Set<FieldName>();
 
   async function uploadImageOnce(image: LocalImage): Promise<string> {
     const mapImagePath =
@@ -45,16 +53,39 @@ export function createPropertySaver({
     return mapImagePath;
   }
 
+  /** PUT replaces the whole record, so untouched fields take the server's current values. */
+  async function sendChanges(
+    baseProperty: Property,
+    fields: PropertyUpdate,
+  ): Promise<void> {
+    await sync.refreshCache();
+    if (store.get(hasRefreshFailedAtom)) {
+      throw new NetworkError(
+        `The refresh before saving property ${propertyId} failed`,
+      );
+    }
+    // For a deleted property, the API answers not_found.
+    const latestProperty =
+      store.get(propertiesByIdAtom)[propertyId] ?? baseProperty;
+    listChangedFields(baseProperty, fields).forEach(name =>
+      changedFieldNames.add(name),
+    );
+    await api.updateProperty(
+      propertyId,
+      mergeFields(latestProperty, fields, changedFieldNames),
+    );
+  }
+
   async function sendRecord(
     fields: PropertyUpdate,
     gateCode: string,
   ): Promise<void> {
     try {
-      if (isNew) {
+      if (savedProperty === null) {
         sentGateCodes.add(gateCode);
         await api.createProperty({...fields, id: propertyId, gateCode});
       } else {
-        await api.updateProperty(propertyId, fields);
+        await sendChanges(savedProperty, fields);
       }
     } catch (error) {
       if (error instanceof ApiError && error.field === 'mapImagePath') {
@@ -65,7 +96,7 @@ export function createPropertySaver({
     }
   }
 
-  /** An attempt whose response was lost may have saved another code, which a repeated POST leaves in place. */
+  /** A repeated POST leaves the code of an earlier attempt in place. */
   function correctGateCode(gateCode: string): void {
     const hasSentOtherCode = [...sentGateCodes].some(
       code => code !== '' && code !== gateCode,

@@ -42,6 +42,10 @@ describe.each([
   });
 });
 
+it('refuses a lone surrogate', () => {
+  expect(getInvalidFields({name: 'Elm\ud83c'})).toEqual(['name']);
+});
+
 it('accepts line breaks and tabs in the notes', () => {
   expect(getInvalidFields({notes: 'Office\r\n\tby the pool'})).toEqual([]);
 });

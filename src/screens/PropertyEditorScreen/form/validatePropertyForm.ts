@@ -18,7 +18,8 @@ export const MAX_LENGTHS = {
   notes: 500,
 };
 const MIN_NAME_LENGTH = 2;
-const CONTROL_CHARACTER_PATTERN = /\p{Cc}/u;
+/** Control characters and lone surrogates, which the API refuses. */
+const HIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
 
 /** Counts as the API does: code points, after trimming. */
 export function countCharacters(text: string): number {
@@ -29,7 +30,7 @@ function validateText(text: string, maxLength: number): string | undefined {
   if (countCharacters(text) > maxLength) {
     return `Use at most ${maxLength} characters`;
   }
-  if (CONTROL_CHARACTER_PATTERN.test(text.trim())) {
+  if (HIDDEN_CHARACTER_PATTERN.test(text.trim())) {
     return 'This text has a hidden character. Clear it and type it again.';
   }
   return undefined;

@@ -40,7 +40,7 @@ export function usePropertyEditor({
   const form = usePropertyForm(initialValues);
   const {step, error, saveProperty, deleteProperty} = usePropertyRequests(
     propertyId,
-    savedProperty === null,
+    savedProperty,
   );
   const disableExitGuard = useExitGuard({
     hasChanges: form.formState.isDirty,

@@ -1,7 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 
 import {ApiError} from '@/api/ApiError';
+import type {Property} from '@/api/types';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useServices} from '@/services/ServicesContext';
 
@@ -21,17 +22,29 @@ export interface PropertyRequests {
 
 export function usePropertyRequests(
   propertyId: string,
-  isNew: boolean,
+  savedProperty: Property | null,
 ): PropertyRequests {
   const runtime = useRuntime();
   const {imagePicker} = useServices();
   const [step, setStep] = useState<RequestStep>('savingRecord');
   const [saver] = useState(() =>
-    createPropertySaver({propertyId, isNew, runtime, imagePicker}),
+    createPropertySaver({propertyId, savedProperty, runtime, imagePicker}),
   );
+  // A second tap can arrive before the render that disables the button.
+  const isInFlight = useRef(false);
   const {mutate, isPending, error} = useMutation({
     mutationFn: (sendRequest: () => Promise<void>) => sendRequest(),
+    onSettled: () => {
+      isInFlight.current = false;
+    },
   });
+
+  const startRequest: typeof mutate = (sendRequest, options) => {
+    if (!isInFlight.current) {
+      isInFlight.current = true;
+      mutate(sendRequest, options);
+    }
+  };
 
   const sendDeletion = async (): Promise<void> => {
     setStep('deletingRecord');
@@ -48,7 +61,7 @@ export function usePropertyRequests(
     step: isPending ? step : null,
     error,
     saveProperty: (values, onSuccess) =>
-      mutate(() => saver(values, setStep), {onSuccess}),
-    deleteProperty: onSuccess => mutate(sendDeletion, {onSuccess}),
+      startRequest(() => saver(values, setStep), {onSuccess}),
+    deleteProperty: onSuccess => startRequest(sendDeletion, {onSuccess}),
   };
 }
