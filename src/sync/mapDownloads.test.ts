@@ -20,6 +20,22 @@ function getFileNames(device) {
   return [...device.services.mapFileStorage.files.keys()];
 }
 
+/** A synced device with one download whose response never arrives. */
+async function setUpStalledDownload() {
+  const context = await setUpSyncedDevice();
+  const {device, fakeStore} = context;
+  const downloadFile = jest.spyOn(
+    device.services.mapFileStorage,
+    'downloadFile',
+  );
+  device.network.setFault('timeout', {route: IMAGE_ROUTE});
+  await addMappedProperty(fakeStore);
+  expect(downloadFile).toHaveBeenCalledTimes(1);
+  const countActiveDownloads = () =>
+    downloadFile.mock.calls.filter(([{signal}]) => !signal.aborted).length;
+  return {...context, countActiveDownloads};
+}
+
 /** Makes the next download ignore its signal and write its file when the returned function is called. */
 function deferDownload({services: {mapFileStorage}}) {
   let writeFile;
@@ -108,21 +124,62 @@ describe('gate code requests', () => {
     expect(getFileNames(device)).toHaveLength(1);
   });
 
-  it('aborts a download while a gate code is saved, then repeats it', async () => {
-    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
-    const downloadFile = jest.spyOn(
-      device.services.mapFileStorage,
-      'downloadFile',
-    );
-    device.network.setFault('timeout', {route: IMAGE_ROUTE});
-    await addMappedProperty(fakeStore);
-    device.network.setFault('delayedResponse', {route: 'PUT /gatecodes'});
-    await device.saveGateCode(propertyId, '#2222');
-    expect(downloadFile.mock.calls.map(([{signal}]) => signal.aborted)).toEqual(
-      [true],
-    );
-    await advanceTime(1_000);
-    expect(getFileNames(device)).toHaveLength(1);
+  describe.each([
+    [
+      'a save',
+      'PUT /gatecodes',
+      ({device, propertyId}) => device.saveGateCode(propertyId, '#2222'),
+    ],
+    [
+      'the refresh on foreground',
+      'GET /gatecodes',
+      async ({device}) => {
+        await device.setForeground(false);
+        await device.setForeground(true);
+      },
+    ],
+    [
+      'a refresh that pauses downloads',
+      'GET /gatecodes',
+      async ({device: {runtime}}) => {
+        runtime.maps.pauseUntilRefreshed();
+        runtime.sync.refreshCache();
+        await flushPromises();
+      },
+    ],
+  ])('during %s', (_, route, sendRequest) => {
+    async function setUpSlowRequest() {
+      const context = await setUpStalledDownload();
+      context.device.network.setFault('delayedResponse', {route});
+      await sendRequest(context);
+      return context;
+    }
+
+    it('has no active download', async () => {
+      const {countActiveDownloads} = await setUpSlowRequest();
+      expect(countActiveDownloads()).toBe(0);
+    });
+
+    it('repeats the aborted download afterwards', async () => {
+      const {device} = await setUpSlowRequest();
+      await advanceTime(1_000);
+      expect(getFileNames(device)).toHaveLength(1);
+    });
+  });
+
+  it('aborts a download once a refresh has timed out', async () => {
+    const {device, countActiveDownloads} = await setUpStalledDownload();
+    device.network.setFault('timeout');
+    device.runtime.sync.refreshCache();
+    await advanceTime(10_000);
+    expect(countActiveDownloads()).toBe(0);
+  });
+
+  it('lets a slow download continue across polls', async () => {
+    const {device} = await setUpStalledDownload();
+    device.network.setFault('offline', {route: 'WS /events'});
+    await advanceTime(30_000);
+    expect(device.countRequests(IMAGE_ROUTE)).toBe(1);
   });
 });
 
@@ -238,16 +295,10 @@ describe.each([
   });
 
   it('aborts a download in flight', async () => {
-    const {device, fakeStore} = await setUpSyncedDevice();
-    const downloadFile = jest.spyOn(
-      device.services.mapFileStorage,
-      'downloadFile',
-    );
-    device.network.setFault('timeout', {route: IMAGE_ROUTE});
-    await addMappedProperty(fakeStore);
-    await endSession({device, fakeStore});
+    const context = await setUpStalledDownload();
+    await endSession(context);
     await flushPromises();
-    expect(downloadFile.mock.calls[0][0].signal.aborted).toBe(true);
+    expect(context.countActiveDownloads()).toBe(0);
   });
 
   it('deletes the file of a download that completes anyway', async () => {

@@ -16,6 +16,8 @@ export interface MapActions {
   prioritizeMap(mapImagePath: string): void;
   /** Downloads the map again, after a failed download or for a file that cannot be decoded. */
   retryDownload(mapImagePath: string): void;
+  /** Aborts the active downloads, and repeats them after the next successful refresh. */
+  pauseUntilRefreshed(): void;
 }
 
 export interface MapDownloads {
@@ -34,10 +36,19 @@ const isSendingEditAtom = atom(get =>
   Object.values(get(pendingEditsAtom)).some(({state}) => state === 'sent'),
 );
 
-/** Gate codes get the connection first: the launch's refresh, then any save. */
+/** Downloads wait until refreshCountAtom exceeds this value. */
+const pausedRefreshCountAtom = atom(0);
+
+/**
+ * Gate codes get the connection first: for a save, and for the refresh after a
+ * launch, a return to the foreground, a pull or a failed request. A routine poll
+ * does not pause downloads, or one that outlasts the interval would never end.
+ */
 const canDownloadAtom = atom(
   get =>
-    get(refreshCountAtom) > 0 && !get(isOfflineAtom) && !get(isSendingEditAtom),
+    get(refreshCountAtom) > get(pausedRefreshCountAtom) &&
+    !get(isOfflineAtom) &&
+    !get(isSendingEditAtom),
 );
 
 /** Keeps exactly the maps of the cached properties on the phone. */
@@ -75,9 +86,22 @@ export function createMapDownloads({
     }
   }
 
-  function interruptDownloadsForEdit(): void {
-    if (store.get(isSendingEditAtom)) {
+  function startOrInterruptDownloads(): void {
+    if (store.get(canDownloadAtom)) {
+      queue.startDownloads();
+    } else {
       queue.interruptDownloads();
+    }
+  }
+
+  function pauseUntilRefreshed(): void {
+    store.set(pausedRefreshCountAtom, store.get(refreshCountAtom));
+  }
+
+  function handleLifecycle(isForeground: boolean): void {
+    if (isForeground) {
+      pauseUntilRefreshed();
+      queue.resetBackoff();
     }
   }
 
@@ -91,14 +115,11 @@ export function createMapDownloads({
     const unsubscribeFunctions = [
       store.sub(sessionAtom, deleteFilesWithoutSession),
       store.sub(requiredMapPathsAtom, reconcileFiles),
-      store.sub(isSendingEditAtom, interruptDownloadsForEdit),
-      store.sub(canDownloadAtom, queue.startDownloads),
+      store.sub(canDownloadAtom, startOrInterruptDownloads),
       connectivity.subscribe(
         isConnected => isConnected && queue.resetBackoff(),
       ),
-      appLifecycle.subscribe(
-        isForeground => isForeground && queue.resetBackoff(),
-      ),
+      appLifecycle.subscribe(handleLifecycle),
     ];
     return () => {
       isStarted = false;
@@ -110,6 +131,7 @@ export function createMapDownloads({
   return {
     start,
     actions: {
+      pauseUntilRefreshed,
       prioritizeMap: queue.prioritizePath,
       retryDownload(mapImagePath) {
         files.markMissing(mapImagePath);
