@@ -76,3 +76,20 @@ test('signing out leaves no map file', async ({phone, store, manager}) => {
   await expect(phone.getField('Store access code')).toBeVisible();
   await expect.poll(() => phone.listMapFileNames()).toEqual([]);
 });
+
+test('the full-screen button of a portrait map is above the action bar', async ({
+  phone,
+  store,
+  manager,
+}) => {
+  const property = await manager.addProperty(SAMPLE_COURT);
+  await manager.replaceMap(property, renderPortraitMap());
+  await phone.page.setViewportSize({width: 390, height: 720});
+  await phone.unlock(store);
+  await phone.openProperty('Sample Court');
+  await expect.poll(() => phone.getMapPixelSize()).toEqual(PORTRAIT_MAP_SIZE);
+
+  await expect(phone.getButton('Open full-screen map')).toBeInViewport({
+    ratio: 1,
+  });
+});

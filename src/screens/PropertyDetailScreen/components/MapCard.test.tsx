@@ -76,18 +76,28 @@ it("downloads the open property's map while other downloads are stalled", async 
   expect(getMap()).toBeOnTheScreen();
 });
 
-it('says that a map is not downloaded yet until the phone is back online', async () => {
+async function openMissingMapOffline() {
   const {services, openProperty} = createAppWithMap();
   services.transport.setFault('serverError', {route: IMAGE_ROUTE});
   await openProperty();
-
   await runEvent(() => services.connectivity.setConnected(false));
+  return services;
+}
+
+it('says offline that a map is not downloaded yet', async () => {
+  await openMissingMapOffline();
+
   expect(screen.getByText('Map not downloaded yet')).toBeOnTheScreen();
   expect(
     screen.getByText("It downloads when you're back online."),
   ).toBeOnTheScreen();
+});
+
+it('shows a missing map once the phone is back online', async () => {
+  const services = await openMissingMapOffline();
 
   await runEvent(() => services.connectivity.setConnected(true));
+
   expect(getMap()).toBeOnTheScreen();
 });
 

@@ -5,11 +5,12 @@ import {View} from 'react-native';
 
 import type {Property} from '@/api/types';
 import {IconButton} from '@/components/IconButton';
+import {MapDimmer} from '@/components/MapDimmer';
 import {MapPlaceholder} from '@/components/MapPlaceholder';
 import {ZoomableMap} from '@/components/ZoomableMap';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {usePropertyMap} from '@/hooks/usePropertyMap';
 import {FLOATING_SHADOW} from '@/theme/palette';
-import {useTheme} from '@/theme/ThemeContext';
 import {clampNumber, type Size} from '@/utils/mapTransform';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -19,9 +20,11 @@ const MAX_ASPECT_RATIO = 2;
 /** The property's map, in a card that takes the image's shape within limits. */
 export function MapCard({property}: {property: Property}): ReactElement {
   const navigation = useNavigation();
-  const {colorScheme} = useTheme();
+  const {isShort} = useLayoutSize();
   const {state, markUnreadable, retryDownload} = usePropertyMap(property);
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  // Until the driver scrolls, the action bar covers the bottom of such a card.
+  const isBottomEdgeHidden = isShort || aspectRatio < DEFAULT_ASPECT_RATIO;
 
   const openFullScreenMap = (): void =>
     navigation.navigate('PropertyMap', {propertyId: property.id});
@@ -50,14 +53,9 @@ export function MapCard({property}: {property: Property}): ReactElement {
         onError={markUnreadable}
         onPress={openFullScreenMap}
       />
-      {colorScheme === 'dark' && (
-        <View
-          testID="map-dimmer"
-          className="pointer-events-none absolute inset-0 bg-black/15"
-        />
-      )}
+      <MapDimmer />
       <View
-        className="absolute bottom-2.5 right-2.5 rounded-control bg-surface-elevated"
+        className={`absolute right-2.5 rounded-control bg-surface-elevated ${isBottomEdgeHidden ? 'top-2.5' : 'bottom-2.5'}`}
         style={FLOATING_SHADOW}>
         <IconButton
           icon={Maximize2}
