@@ -40,6 +40,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // From iOS 26 a swipe anywhere goes back, which would compete with dragging a map.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
         }}>
         {hasSession ? (
@@ -49,7 +51,12 @@ export function RootNavigator(): ReactElement {
               name="PropertyDetail"
               component={PropertyDetailScreen}
             />
-            <Stack.Screen name="PropertyMap" component={PropertyMapScreen} />
+            <Stack.Screen
+              name="PropertyMap"
+              component={PropertyMapScreen}
+              // This map reaches the edge where the back swipe starts.
+              options={{gestureEnabled: false}}
+            />
             <Stack.Screen
               name="PropertyEditor"
               component={PropertyEditorScreen}

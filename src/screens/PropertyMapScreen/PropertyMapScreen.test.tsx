@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 
 import {saveGateCode} from '../../../dev/testing/gateCodeSteps';
 import {createAppWithMap} from '../../../dev/testing/mapSteps';
@@ -47,6 +47,16 @@ it('returns to the property on Close', async () => {
   await pressButton('Close');
 
   expect(screen.getByRole('button', {name: 'Navigate'})).toBeOnTheScreen();
+});
+
+it('disables the back swipe, which would compete with a drag', async () => {
+  await openFullScreenMap();
+
+  const topScreen = screen.UNSAFE_getAllByProps({gestureEnabled: false}).at(-1);
+
+  expect(
+    within(topScreen).getByRole('button', {name: 'Close'}),
+  ).toBeOnTheScreen();
 });
 
 it('says when the map is removed', async () => {
