@@ -1,5 +1,6 @@
 import {useAtomValue, useSetAtom} from 'jotai';
 import {RESET} from 'jotai/utils';
+import {useRef} from 'react';
 
 import type {Property} from '@/api/types';
 import {activeNavigationAtom} from '@/atoms/activeNavigation';
@@ -15,11 +16,18 @@ export function useStartNavigation(): (property: Property) => Promise<void> {
   const preferredApp = useAtomValue(navigationAppAtom);
   const setActiveNavigation = useSetAtom(activeNavigationAtom);
   const showToast = useToast();
+  const isOpening = useRef(false);
 
   return async property => {
+    // During the app switch a second link can be refused, and its fallback would open another app.
+    if (isOpening.current) {
+      return;
+    }
+    isOpening.current = true;
     // Written first: the system can suspend this app as soon as the other one opens.
     setActiveNavigation({propertyId: property.id, startedAt: Date.now()});
     const hasOpened = await openNavigationApp(links, preferredApp, property);
+    isOpening.current = false;
     if (!hasOpened) {
       setActiveNavigation(RESET);
       showToast({

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createAppWithMap} from '../../../../dev/testing/mapSteps';
 import {pressButton, runEvent} from '../../../../dev/testing/renderApp';
@@ -13,6 +13,19 @@ it('navigates offline to a property without a map', async () => {
   expect(services.links.openedUrls).toEqual([
     'https://maps.apple.com/?daddr=33.15,-96.62&dirflg=d',
   ]);
+});
+
+it('opens one link on a double tap', async () => {
+  const {services, openProperty} = createAppWithMap();
+  await openProperty();
+  const navigateButton = screen.getByRole('button', {name: 'Navigate'});
+
+  await runEvent(() => {
+    fireEvent.press(navigateButton);
+    fireEvent.press(navigateButton);
+  });
+
+  expect(services.links.openedUrls).toHaveLength(1);
 });
 
 it('says when no navigation app opens', async () => {

@@ -40,7 +40,7 @@ it('offers an app that was installed meanwhile', async () => {
   expect(screen.getByRole('radio', {name: 'Google Maps'})).toBeOnTheScreen();
 });
 
-it('checks the chosen app', async () => {
+it('marks the chosen app as selected', async () => {
   await openSettingsWithWaze();
 
   await chooseApp('Waze');
@@ -61,7 +61,7 @@ it('navigates with the chosen app after a relaunch', async () => {
   ]);
 });
 
-it('checks "Device default" once the chosen app is uninstalled', async () => {
+it('selects "Device default" once the chosen app is uninstalled', async () => {
   const {services} = await openSettingsWithWaze();
   await chooseApp('Waze');
   services.links.installedSchemes.delete('waze');
