@@ -19,17 +19,17 @@ const FUNCTION_WORDS = parseWordSet(`
 const REQUEST_WORDS = parseWordSet(`
   access address alright arrive arrived arriving bring called cancel check
   code codes customer customers deliver deliveries delivering delivery details
-  directions display driving drop dropping entrance entry fetch find gate get
-  gimme give go going gonna got gotta guide head headed heading hello help hey
-  hi info information know kindly lives load locate located location look
-  looking lookup map maps named navigate navigation need ok okay open order
-  please property pull quick quickly real says search see select send show
-  sorry start stop take tell thank thanks try trying wait wanna want yeah yep
-  yes yo zip`);
+  directions display driving drop dropping entrance entry fetch find gate
+  gatebook get gimme give go going gonna got gotta guide head headed heading
+  hello help hey hi info information know kindly lives load locate located
+  location look looking lookup map maps named navigate navigation need ok okay
+  open order please property pull pulled quick quickly real says search see
+  select send show site sorry start stop take tell thank thanks try trying
+  wait wanna want yeah yep yes yo zip`);
 
 /** Words after which "the Maxwell" is the object of a request, unlike "I" in "where do I park". */
 const WORDS_BEFORE_OBJECT = parseWordSet(`
-  about also at by for in inside into is it its me near of oh on outside so
+  about also at be by for in inside into is it its me near of oh on outside so
   to toward towards up us well whats wheres with`);
 
 const DETERMINERS = parseWordSet(
@@ -46,6 +46,11 @@ export const CORRECTION_WORDS = parseWordSet(
 
 function isEntrance(firstWord: string, secondWord: string): boolean {
   return ENTRANCE_POSITIONS.has(firstWord) && ENTRANCES.has(secondWord);
+}
+
+/** "Route" is also a street suffix, as in "Route 9". */
+function isRouteRequest(word: string, nextWord: string): boolean {
+  return word === 'route' && (nextWord === 'me' || nextWord === 'to');
 }
 
 /** True for a word that surrounds a request and does not name a property. */
@@ -66,6 +71,7 @@ export function isStopWordAt(words: readonly string[], index: number): boolean {
   if (word !== 'gate') {
     return (
       isStopWord(word) ||
+      isRouteRequest(word, nextWord) ||
       isEntrance(word, nextWord) ||
       isEntrance(previousWord, word)
     );
