@@ -38,6 +38,21 @@ function findUnsettledEdits(driver) {
   );
 }
 
+/** A conflict requires another driver's record above the edit's baseVersion. */
+function findFalseConflicts(simulation, driver) {
+  const otherRecords = simulation
+    .listRecords()
+    .filter(({updatedBy}) => !driver.device.userIds.has(updatedBy));
+  return Object.values(driver.device.read(pendingEditsAtom)).filter(
+    edit =>
+      edit.state === 'conflict' &&
+      !otherRecords.some(
+        ({propertyId, version}) =>
+          propertyId === edit.propertyId && version > edit.baseVersion,
+      ),
+  );
+}
+
 /** A driver may replace their own record, one that they saw, or a code that they typed too. */
 function findBlindOverwrites(simulation, driver) {
   return getWrites(simulation, driver).filter(
@@ -98,6 +113,7 @@ async function checkSchedule(steps) {
     for (const driver of simulation.drivers) {
       expect(findLostSaves(simulation, driver)).toEqual([]);
       expect(findUnsettledEdits(driver)).toEqual([]);
+      expect(findFalseConflicts(simulation, driver)).toEqual([]);
       expect(findBlindOverwrites(simulation, driver)).toEqual([]);
       expect(findRepeatedSaves(simulation, driver)).toEqual([]);
       expect(findReorderedWrites(simulation, driver)).toEqual([]);
@@ -105,6 +121,7 @@ async function checkSchedule(steps) {
       expect(driver.device.services.crashReporter.errors).toEqual([]);
       expectConvergence(simulation, driver);
     }
+    expect(await simulation.collectIdleRequests()).toEqual([]);
   } finally {
     simulation.stop();
     jest.clearAllTimers();

@@ -7,7 +7,7 @@ import {createAppStore} from '@/atoms/store';
 import type {FakeApiServer} from '../../fakeApi';
 import {SimulatedDevice} from './SimulatedDevice';
 
-/** One press of Save that reached the storage. */
+/** One save that reached the storage. */
 export interface Save {
   propertyId: string;
   code: string;
@@ -62,19 +62,34 @@ export class Driver {
     });
   }
 
-  save(propertyId: string, code: string, isUniqueCode: boolean): void {
+  /** An editor stays open when its property is deleted, but not when the process or the session ends. */
+  hasOpenEditor(propertyId: string): boolean {
     const editor = this.openEditors.get(propertyId);
-    const isEditorOpen =
+    return (
       editor?.process === this.device.process &&
-      editor.userId === this.device.read(sessionAtom)!.userId;
-    const baseVersion = isEditorOpen
-      ? editor.baseVersion
+      editor.userId === this.device.read(sessionAtom)?.userId
+    );
+  }
+
+  save(
+    propertyId: string,
+    code: string,
+    {isUniqueCode, pressCount}: {isUniqueCode: boolean; pressCount: number},
+  ): void {
+    if (this.device.read(pendingEditsAtom)[propertyId]?.newCode === code) {
+      // Save is disabled for the pending code.
+      return;
+    }
+    const baseVersion = this.hasOpenEditor(propertyId)
+      ? this.openEditors.get(propertyId)!.baseVersion
       : this.viewRecord(propertyId);
     this.openEditors.delete(propertyId);
 
     const previousEditId = this.getStoredEditId(propertyId);
     const {sync} = this.device.runtime;
-    sync.enqueueEdit({propertyId, newCode: code, baseVersion});
+    for (let pressIndex = 0; pressIndex < pressCount; pressIndex += 1) {
+      sync.enqueueEdit({propertyId, newCode: code, baseVersion});
+    }
     const isStored = this.getStoredEditId(propertyId) !== previousEditId;
     if (isStored || this.device.process.isAlive) {
       if (previousEditId !== undefined) {

@@ -8,6 +8,8 @@ import {DEVICE_COUNT, PROPERTY_COUNT, type Step} from './steps';
 
 /** Longer than any delayed request, and than the longest retry delay. */
 const SETTLE_DURATION_MS = 130_000;
+/** Longer than the poll and heartbeat intervals. */
+const IDLE_DURATION_MS = 16_000;
 
 export interface ServerWrite {
   previous: GateCode | undefined;
@@ -34,6 +36,7 @@ export class Simulation {
   readonly writes: ServerWrite[] = [];
   readonly deletedPropertyIds = new Set<string>();
 
+  private readonly initialRecords = this.fakeStore.listGateCodes().gateCodes;
   private readonly restoreBackup = this.fakeStore.createBackup();
   private readonly unlockingDrivers = new Set<Driver>();
   private restoreCount = 0;
@@ -50,6 +53,21 @@ export class Simulation {
       await this.relaunchCrashedDevices();
     }
     await this.removeFaults();
+  }
+
+  /** Every record that the server has held. */
+  listRecords(): GateCode[] {
+    return [...this.initialRecords, ...this.writes.map(({record}) => record)];
+  }
+
+  /** Returns the requests that the devices send while nothing changes. */
+  async collectIdleRequests(): Promise<string[]> {
+    const requestLogs = this.drivers.map(
+      ({device}) => device.services.transport.requestLog,
+    );
+    requestLogs.forEach(requestLog => requestLog.splice(0));
+    await advanceTime(IDLE_DURATION_MS);
+    return requestLogs.flat();
   }
 
   stop(): void {
@@ -135,7 +153,10 @@ export class Simulation {
   private runPropertyStep(step: Extract<Step, {property: number}>): void {
     const driver = this.drivers[step.device]!;
     const propertyId = this.propertyIds[step.property]!;
-    if (!driver.canSee(propertyId)) {
+    const isPossible =
+      driver.canSee(propertyId) ||
+      (step.kind === 'save' && driver.hasOpenEditor(propertyId));
+    if (!isPossible) {
       return;
     }
     switch (step.kind) {
@@ -145,7 +166,7 @@ export class Simulation {
         return driver.save(
           propertyId,
           step.sharedCode ?? `STEP ${this.stepCount}`,
-          step.sharedCode === null,
+          {isUniqueCode: step.sharedCode === null, pressCount: step.pressCount},
         );
       case 'retry':
         return driver.device.runtime.sync.retryEdit(propertyId);

@@ -23,6 +23,7 @@ const stepArbitrary = fc.oneof(
     property,
     // null stands for a code that no other save uses.
     sharedCode: fc.constantFrom(null, null, null, '#1111', '#2222', ''),
+    pressCount: fc.constantFrom(1, 1, 1, 2),
   }),
   defineStep(2, 'retry', {device, property}),
   defineStep(2, 'discard', {device, property}),
