@@ -35,7 +35,7 @@ export function acceptEventSocket(
     }
   }
 
-  function authenticate({token}: AuthMessage): void {
+  function authenticateSocket({token}: AuthMessage): void {
     store = auth.findIdentity(token)?.store;
     if (store === undefined) {
       closeSocket(INVALID_SESSION_CLOSE_CODE);
@@ -53,7 +53,7 @@ export function acceptEventSocket(
   return {
     send(data) {
       if (isOpen && store === undefined) {
-        authenticate(JSON.parse(data));
+        authenticateSocket(JSON.parse(data));
       }
     },
     close: () => closeSocket(NORMAL_CLOSE_CODE),

@@ -41,7 +41,7 @@ type RouteName = {
   }[Method];
 }[keyof paths];
 
-function authenticate({auth, token}: RouteContext): Identity {
+function authenticateRequest({auth, token}: RouteContext): Identity {
   const identity = auth.findIdentity(token);
   if (identity === null) {
     throw new HttpError('invalid_session');
@@ -50,7 +50,7 @@ function authenticate({auth, token}: RouteContext): Identity {
 }
 
 function authenticateManager(context: RouteContext): Identity {
-  const identity = authenticate(context);
+  const identity = authenticateRequest(context);
   if (identity.role !== 'manager') {
     throw new HttpError('manager_required');
   }
@@ -102,7 +102,7 @@ export const ROUTES: Record<RouteName, RouteHandler> = {
 
   'POST /manager-unlock'(context) {
     const {auth} = context;
-    const {store, userId} = authenticate(context);
+    const {store, userId} = authenticateRequest(context);
     if (readUnlockCode(context) !== store.managerCode) {
       auth.recordFailure();
       throw new HttpError('wrong_manager_code');
@@ -111,7 +111,7 @@ export const ROUTES: Record<RouteName, RouteHandler> = {
   },
 
   'GET /session'(context) {
-    const identity = authenticate(context);
+    const identity = authenticateRequest(context);
     return Response.json({
       ...context.auth.issueToken(identity),
       storeName: identity.store.name,
@@ -135,7 +135,9 @@ export const ROUTES: Record<RouteName, RouteHandler> = {
   },
 
   'GET /properties': context =>
-    Response.json(authenticate(context).store.listProperties(context.cursor)),
+    Response.json(
+      authenticateRequest(context).store.listProperties(context.cursor),
+    ),
 
   'POST /properties'(context) {
     const {store, userId} = authenticateManager(context);
@@ -166,10 +168,12 @@ export const ROUTES: Record<RouteName, RouteHandler> = {
   },
 
   'GET /gatecodes': context =>
-    Response.json(authenticate(context).store.listGateCodes(context.cursor)),
+    Response.json(
+      authenticateRequest(context).store.listGateCodes(context.cursor),
+    ),
 
   'PUT /gatecodes/{propertyId}'(context) {
-    const {store, userId} = authenticate(context);
+    const {store, userId} = authenticateRequest(context);
     const body = context.body as GateCodeUpdate;
     const code = parseGateCode('code', body.code);
     const {id: propertyId} = findProperty(store, context.pathParameter);
@@ -201,7 +205,9 @@ export const ROUTES: Record<RouteName, RouteHandler> = {
   },
 
   'GET /images/{mapImagePath}'(context) {
-    const image = authenticate(context).store.images.get(context.pathParameter);
+    const image = authenticateRequest(context).store.images.get(
+      context.pathParameter,
+    );
     if (image === undefined) {
       throw new HttpError('not_found');
     }

@@ -107,7 +107,7 @@ export function createFakeNetwork(transport: Transport): FakeNetwork {
   }
 
   function dropSockets(): void {
-    [...dropFunctions].forEach(drop => drop());
+    [...dropFunctions].forEach(dropSocket => dropSocket());
   }
 
   function openSocket(url: string, listener: SocketListener): Socket {
@@ -117,36 +117,39 @@ export function createFakeNetwork(transport: Transport): FakeNetwork {
     // Once a message is lost, no later one may arrive: a socket delivers in order.
     let isStalled = false;
 
-    function deliver(callback: () => void): void {
+    function deliverIfOpen(callback: () => void): void {
       isStalled ||= getFault(SOCKET_ROUTE) === 'timeout';
-      if (!isStalled && dropFunctions.has(drop)) {
+      if (!isStalled && dropFunctions.has(dropSocket)) {
         callback();
       }
     }
 
-    function finish(closeCode: number): void {
-      if (dropFunctions.delete(drop)) {
+    function closeSocket(closeCode: number): void {
+      if (dropFunctions.delete(dropSocket)) {
         socket?.close();
         Promise.resolve().then(() => listener.onClose(closeCode));
       }
     }
 
-    function drop(): void {
-      finish(ABNORMAL_CLOSE_CODE);
+    function dropSocket(): void {
+      closeSocket(ABNORMAL_CLOSE_CODE);
     }
 
-    dropFunctions.add(drop);
+    dropFunctions.add(dropSocket);
     const socket = isRefused
       ? null
       : transport.openSocket(url, {
-          onOpen: () => deliver(() => listener.onOpen()),
-          onMessage: data => deliver(() => listener.onMessage(data)),
-          onClose: closeCode => deliver(() => finish(closeCode)),
+          onOpen: () => deliverIfOpen(() => listener.onOpen()),
+          onMessage: data => deliverIfOpen(() => listener.onMessage(data)),
+          onClose: closeCode => deliverIfOpen(() => closeSocket(closeCode)),
         });
     if (isRefused) {
-      drop();
+      dropSocket();
     }
-    return {send: data => deliver(() => socket?.send(data)), close: drop};
+    return {
+      send: data => deliverIfOpen(() => socket?.send(data)),
+      close: dropSocket,
+    };
   }
 
   return {

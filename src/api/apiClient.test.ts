@@ -20,15 +20,23 @@ function replyWithError(status, errorCode, headers = {}) {
     Response.json({errorCode, message: 'Refused'}, {status, headers});
 }
 
-const neverReply = () => jest.fn(() => new Promise(() => {}));
+const createStalledFetch = () => jest.fn(() => new Promise(() => {}));
 
 beforeEach(() => jest.useFakeTimers());
 
-it('sends the token as a Bearer header, under the path of apiUrl', async () => {
+async function captureListRequest() {
   const fetch = jest.fn(async () => Response.json({gateCodes: [], cursor: 7}));
   await setUpClient(fetch).api.listGateCodes(7);
-  const [request] = fetch.mock.calls[0];
+  return fetch.mock.calls[0][0];
+}
+
+it('keeps the path of apiUrl', async () => {
+  const request = await captureListRequest();
   expect(request.url).toBe('https://api.gatebook.test/v1/gatecodes?since=7');
+});
+
+it('sends the token as a Bearer header', async () => {
+  const request = await captureListRequest();
   expect(request.headers.get('Authorization')).toBe('Bearer token-1');
 });
 
@@ -36,7 +44,7 @@ it.each([
   ['a request', 10_000, api => api.getSession()],
   ['an upload', 60_000, api => api.uploadImage(new Blob(['map']))],
 ])('aborts %s after %d ms', async (_name, timeoutMs, sendRequest) => {
-  const fetch = neverReply();
+  const fetch = createStalledFetch();
   const error = sendRequest(setUpClient(fetch).api).catch(reason => reason);
   await advanceTime(timeoutMs - 1);
   const {signal} = fetch.mock.calls[0][0];
@@ -56,7 +64,10 @@ it('times out on a body that stalls after the headers', async () => {
 
 it('does not report a cancelled request as unreachable', async () => {
   const controller = new AbortController();
-  const {api, onReachability} = setUpClient(neverReply(), controller.signal);
+  const {api, onReachability} = setUpClient(
+    createStalledFetch(),
+    controller.signal,
+  );
   const request = api.getSession();
   controller.abort();
   await expect(request).rejects.toThrow(NetworkError);

@@ -28,7 +28,7 @@ it('locks out for 60 s after five wrong codes, also across a restart', async () 
   expect(device.read(lockedUntilAtom)).toBe(Date.now() + 60_000);
 });
 
-it('refuses the right code without a request until the lockout ends', async () => {
+it('refuses the right code without a request during the lockout', async () => {
   const {device, fakeStore} = await setUpNewDevice();
   await enterWrongCodes(device, 5);
   await advanceTime(59_000);
@@ -37,8 +37,12 @@ it('refuses the right code without a request until the lockout ends', async () =
     retryAfterMs: 1_000,
   });
   expect(device.countRequests('POST /unlock')).toBe(5);
+});
 
-  await advanceTime(1_000);
+it('accepts the right code when the lockout ends', async () => {
+  const {device, fakeStore} = await setUpNewDevice();
+  await enterWrongCodes(device, 5);
+  await advanceTime(60_000);
   await device.unlock(fakeStore.accessCode);
   expect(device.read(sessionAtom)).not.toBeNull();
 });

@@ -135,12 +135,18 @@ describe('the session check', () => {
 });
 
 describe('the token storage', () => {
-  it('erases nothing while it is unreadable, and recovers', async () => {
+  it('erases nothing while it is unreadable', async () => {
+    const {device} = await setUpSyncedDevice();
+    device.services.tokenStorage.isAvailable = false;
+    await device.relaunch();
+    expect(device.read(propertiesAtom)).toHaveLength(1);
+  });
+
+  it('lets a waiting edit be sent once it is readable again', async () => {
     const {device, fakeStore, propertyId} = await setUpSyncedDevice();
     device.services.tokenStorage.isAvailable = false;
     await device.relaunch();
     await device.saveGateCode(propertyId, '#2222');
-    expect(device.read(propertiesAtom)).toHaveLength(1);
 
     device.services.tokenStorage.isAvailable = true;
     await advanceTime(5_000);
@@ -234,6 +240,27 @@ describe('revocation', () => {
     });
   });
 
+  it('keeps an edit in conflict as pending with baseVersion 0', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    fakeStore.setGateCode(propertyId, '#4321');
+    await device.saveGateCode(propertyId, '#2222', 3);
+    fakeStore.replaceAccessCode(NEW_ACCESS_CODE);
+    await flushPromises();
+    expect(device.getEdit(propertyId)).toMatchObject({
+      baseVersion: 0,
+      state: 'pending',
+    });
+  });
+
+  it('discards a save response that arrives afterwards', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    device.network.setFault('delayedResponse', {route: 'PUT'});
+    await device.saveGateCode(propertyId, '#2222');
+    fakeStore.replaceAccessCode(NEW_ACCESS_CODE);
+    await advanceTime(1_000);
+    expect(device.read(gateCodesAtom)).toEqual({});
+  });
+
   it('gives baseVersion 0 to a save that lands just after it', async () => {
     const {device, fakeStore, propertyId} = await setUpSyncedDevice();
     fakeStore.replaceAccessCode(NEW_ACCESS_CODE);
@@ -257,6 +284,17 @@ describe('revocation', () => {
     await device.setConnected(true);
     await device.unlock(NEW_ACCESS_CODE);
     expect(fakeStore.getGateCode(propertyId).code).toBe('#3333');
+  });
+
+  it('completes a resumed edit that had committed without writing it again', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    device.network.setFault('lostResponse', {route: 'PUT', count: 1});
+    await device.saveGateCode(propertyId, '#2222');
+    fakeStore.replaceAccessCode(NEW_ACCESS_CODE);
+    await flushPromises();
+    await device.unlock(NEW_ACCESS_CODE);
+    expect(device.getEdit(propertyId)).toBeUndefined();
+    expect(fakeStore.getGateCode(propertyId).version).toBe(4);
   });
 
   it('discards the edits on an unlock for another store', async () => {

@@ -172,6 +172,19 @@ describe("a driver's own edits", () => {
     expect(device.getEdit(propertyId)).toBeUndefined();
   });
 
+  it('resends a correction whose code is in the 409 of the save that it replaced', async () => {
+    const {device, fakeStore, propertyId} = await setUpSyncedDevice();
+    fakeStore.setGateCode(propertyId, '#4321');
+    device.network.setFault('delayedResponse', {route: SAVE_ROUTE, count: 1});
+    await device.saveGateCode(propertyId, '#2222', 3);
+    await device.saveGateCode(propertyId, '#4321', 3);
+    await advanceTime(1_000);
+    expect(fakeStore.getGateCode(propertyId)).toMatchObject({
+      code: '#4321',
+      version: 5,
+    });
+  });
+
   it('sends a correction that returns to the cached code', async () => {
     const {device, fakeStore, propertyId} = await setUpSyncedDevice();
     device.network.setFault('lostResponse', {route: SAVE_ROUTE, count: 1});
@@ -457,6 +470,12 @@ describe('Discard', () => {
     device.runtime.sync.discardEdit(propertyId);
     await advanceTime(ALL_RETRY_DELAYS_MS);
     expect(fakeStore.getGateCode(propertyId).code).toBe('#1111');
+  });
+
+  it('removes a failed edit', async () => {
+    const {device, propertyId} = await setUpFailedEdit();
+    device.runtime.sync.discardEdit(propertyId);
+    expect(device.getEdit(propertyId)).toBeUndefined();
   });
 
   it('refreshes, which reveals an earlier attempt that committed', async () => {

@@ -15,12 +15,16 @@ it("shows another device's save without a request", async () => {
   expect(device.network.requestLog).toEqual([]);
 });
 
-it('closes in the background and reopens in the foreground', async () => {
+it('stays closed in the background', async () => {
   const {device, fakeStore} = await setUpSyncedDevice();
   await device.setForeground(false);
   await advanceTime(60_000);
   expect(fakeStore.listeners.size).toBe(0);
+});
 
+it('reopens in the foreground', async () => {
+  const {device, fakeStore} = await setUpSyncedDevice();
+  await device.setForeground(false);
   await device.setForeground(true);
   expect(fakeStore.listeners.size).toBe(1);
 });
@@ -45,6 +49,17 @@ it('doubles the reconnect delay up to 30 s', async () => {
     counts.push(device.countRequests(SOCKET_ROUTE));
   }
   expect(counts).toEqual([1, 2, 3, 4, 5, 6, 7]);
+});
+
+it('backs off from a server that drops each socket after authentication', async () => {
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  const {device} = await setUpSyncedDevice();
+  for (let second = 0; second < 61; second += 1) {
+    device.network.dropSockets();
+    await advanceTime(1_000);
+  }
+  // After 1, 3, 7, 15, 31 and 61 s.
+  expect(device.countRequests(SOCKET_ROUTE)).toBe(6);
 });
 
 it('counts a socket as dead after two missed heartbeats', async () => {

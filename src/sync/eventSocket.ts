@@ -4,7 +4,7 @@ import type {Socket, Transport} from '@/services/Transport';
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 /** Two missed heartbeats, plus a margin for the second one's latency. */
-export const IDLE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 2_000;
+const IDLE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 2_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const INVALID_SESSION_CLOSE_CODE = 4401;
@@ -56,7 +56,7 @@ export function createEventSocket({
   onConnectionLost,
 }: EventSocketOptions): EventSocket {
   const url = `${apiUrl.replace(/^http/, 'ws')}/events`;
-  let current: Connection | null = null;
+  let currentConnection: Connection | null = null;
   let failureCount = 0;
   /** The timeout of the current connection, or the delay before the next one. */
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -67,20 +67,20 @@ export function createEventSocket({
   }
 
   function isLive(): boolean {
-    return current?.isAuthenticated ?? false;
+    return currentConnection?.isAuthenticated ?? false;
   }
 
-  function disconnect(): void {
-    const socket = current?.socket;
-    current = null;
+  function closeConnection(): void {
+    const socket = currentConnection?.socket;
+    currentConnection = null;
     clearTimeout(timer);
     socket?.close();
   }
 
   function handleFailure(): void {
     const wasLive = isLive();
-    disconnect();
-    restartTimer(connect, getReconnectDelayMs(failureCount));
+    closeConnection();
+    restartTimer(startConnection, getReconnectDelayMs(failureCount));
     failureCount += 1;
     if (wasLive) {
       onConnectionLost();
@@ -102,18 +102,18 @@ export function createEventSocket({
     const authMessage: AuthMessage = {type: 'auth', token};
     connection.socket = transport.openSocket(url, {
       onOpen() {
-        if (connection === current) {
+        if (connection === currentConnection) {
           connection.socket?.send(JSON.stringify(authMessage));
         }
       },
       onMessage(data) {
         const event = parseEvent(data);
-        if (connection === current && event !== null) {
+        if (connection === currentConnection && event !== null) {
           handleEvent(connection, event);
         }
       },
       onClose(closeCode) {
-        if (connection !== current) {
+        if (connection !== currentConnection) {
           return;
         }
         handleFailure();
@@ -124,17 +124,17 @@ export function createEventSocket({
     });
   }
 
-  async function connect(): Promise<void> {
+  async function startConnection(): Promise<void> {
     const connection: Connection = {socket: null, isAuthenticated: false};
-    current = connection;
+    currentConnection = connection;
     restartTimer(handleFailure, API_TIMEOUT_MS);
     try {
       const token = await credentials.getToken();
-      if (connection === current) {
+      if (connection === currentConnection) {
         openSocket(connection, token);
       }
     } catch {
-      if (connection === current) {
+      if (connection === currentConnection) {
         handleFailure();
       }
     }
@@ -142,11 +142,11 @@ export function createEventSocket({
 
   return {
     open() {
-      disconnect();
+      closeConnection();
       failureCount = 0;
-      connect();
+      startConnection();
     },
-    close: disconnect,
+    close: closeConnection,
     isLive,
   };
 }

@@ -119,6 +119,21 @@ describe('the cache', () => {
     );
   });
 
+  it.each([
+    ['gateCodes', '#2222'],
+    ['properties', 'Maple Lodge'],
+  ])('writes the %s cursor together with its records', async (key, text) => {
+    const {device, fakeStore} = await setUpSyncedDevice();
+    await device.setForeground(false);
+    fakeStore.addProperty({name: 'Maple Lodge', gateCode: '#2222'});
+    const setItem = jest.spyOn(device.services.dataStorage, 'setItem');
+    await device.runtime.sync.refreshCache();
+
+    const writes = setItem.mock.calls.filter(call => call[0] === key);
+    expect(writes).toEqual([[key, expect.stringContaining(text)]]);
+    expect(JSON.parse(writes[0][1]).value.cursor).toBe(4);
+  });
+
   it("does not advance one route's cursor when only the other succeeds", async () => {
     const {device, fakeStore, propertyId} = await setUpSyncedDevice();
     device.network.setFault('serverError', {route: 'GET /properties'});
@@ -246,12 +261,17 @@ describe('the offline state', () => {
     expect(device.read(isOfflineAtom)).toBe(true);
   });
 
-  it('is set by a failed request and cleared by a successful one', async () => {
+  it('is set by a failed request', async () => {
     const {device} = await setUpSyncedDevice();
     device.network.setFault('serverError', {count: 1});
     await device.runtime.sync.refreshCache();
     expect(device.read(isOfflineAtom)).toBe(true);
+  });
 
+  it('is cleared by a successful request', async () => {
+    const {device} = await setUpSyncedDevice();
+    device.network.setFault('serverError', {count: 1});
+    await device.runtime.sync.refreshCache();
     await device.runtime.sync.refreshCache();
     expect(device.read(isOfflineAtom)).toBe(false);
   });

@@ -10,7 +10,7 @@ import {
 
 import {applyGateCodeList, applyPropertyList} from './cacheUpdates';
 
-export const POLL_INTERVAL_MS = 5_000;
+const POLL_INTERVAL_MS = 5_000;
 
 export interface Refresher {
   /** Never rejects. Resolves when a refresh that began after the call has ended. */

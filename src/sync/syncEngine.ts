@@ -103,7 +103,7 @@ export function startSyncEngine({
     }
   }
 
-  function connect(): void {
+  function openSocketAndRefresh(): void {
     if (appLifecycle.isForeground()) {
       socket.open();
     }
@@ -112,7 +112,7 @@ export function startSyncEngine({
 
   function resync(): void {
     editSender.flushEdits();
-    connect();
+    openSocketAndRefresh();
   }
 
   function handleConnectivity(isConnected: boolean): void {
@@ -141,7 +141,7 @@ export function startSyncEngine({
   const unsubscribeConnectivity = connectivity.subscribe(handleConnectivity);
   const unsubscribeLifecycle = appLifecycle.subscribe(handleLifecycle);
   editSender.scheduleStoredEdits();
-  connect();
+  openSocketAndRefresh();
   checkSessionIfDue();
 
   return {
