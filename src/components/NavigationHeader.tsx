@@ -1,8 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+
+import {useGoBack} from '@/hooks/useGoBack';
 
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -24,10 +25,10 @@ export function NavigationHeader({
   exitButton = 'back',
   action,
 }: NavigationHeaderProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View className="min-h-[52px] flex-row items-center px-1">
-      <IconButton {...EXIT_BUTTONS[exitButton]} onPress={navigation.goBack} />
+      <IconButton {...EXIT_BUTTONS[exitButton]} onPress={goBack} />
       <View className="flex-1">
         {title !== undefined && (
           <AppText

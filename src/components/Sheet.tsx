@@ -17,6 +17,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useBottomPadding} from '@/hooks/useBottomPadding';
+import {useGoBack} from '@/hooks/useGoBack';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
@@ -31,6 +32,7 @@ interface SheetProps {
 /** Root of a transparent modal route. A backdrop tap or a drag of the handle goes back. */
 export function Sheet({children, footer}: SheetProps): ReactElement {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const {top} = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -45,7 +47,7 @@ export function Sheet({children, footer}: SheetProps): ReactElement {
     onUpdate: ({translationY}) => offset.set(Math.max(0, translationY)),
     onDeactivate: ({translationY}) => {
       if (translationY > DISMISS_DISTANCE) {
-        navigation.goBack();
+        goBack();
       }
       // The route stays after a short drag, and when the screen prevents its removal.
       if (navigation.isFocused()) {
@@ -61,12 +63,12 @@ export function Sheet({children, footer}: SheetProps): ReactElement {
     <View
       className="flex-1 bg-black/60"
       style={{paddingTop: top}}
-      onAccessibilityEscape={navigation.goBack}>
+      onAccessibilityEscape={goBack}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable
           role="button"
           aria-label="Dismiss"
-          onPress={navigation.goBack}
+          onPress={goBack}
           className="min-h-2 flex-1"
         />
         <Animated.View style={[styles.shrink, slideStyle]}>

@@ -9,14 +9,15 @@ export interface ManualRefresh {
 
 /** Tracks only refreshes that the user starts, so background polls show no spinner. */
 export function useManualRefresh(): ManualRefresh {
-  const {sync} = useRuntime();
+  const {maps, sync} = useRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refresh = useCallback(async () => {
     setIsRefreshing(true);
+    maps.pauseUntilRefreshed();
     await sync.refreshCache();
     setIsRefreshing(false);
-  }, [sync]);
+  }, [maps, sync]);
 
   return {isRefreshing, refresh};
 }

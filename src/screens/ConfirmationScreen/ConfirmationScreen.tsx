@@ -5,12 +5,11 @@ import {Keyboard} from 'react-native';
 import {ConfirmationPrompt} from '@/components/ConfirmationPrompt';
 import {Sheet} from '@/components/Sheet';
 import {confirmationRequestAtom} from '@/hooks/useConfirmation';
-import type {StackScreenProps} from '@/navigation/routes';
+import {useGoBack} from '@/hooks/useGoBack';
 
 /** The sheet of useConfirmation. Every way of closing it, other than the confirm button, answers false. */
-export function ConfirmationScreen({
-  navigation,
-}: StackScreenProps<'Confirmation'>): ReactElement | null {
+export function ConfirmationScreen(): ReactElement | null {
+  const goBack = useGoBack();
   const request = useAtomValue(confirmationRequestAtom);
   const isConfirmed = useRef(false);
 
@@ -21,7 +20,7 @@ export function ConfirmationScreen({
 
   const confirmRequest = (): void => {
     isConfirmed.current = true;
-    navigation.goBack();
+    goBack();
   };
 
   return (
@@ -30,7 +29,7 @@ export function ConfirmationScreen({
         <ConfirmationPrompt
           {...request.text}
           onConfirm={confirmRequest}
-          onCancel={navigation.goBack}
+          onCancel={goBack}
         />
       </Sheet>
     )

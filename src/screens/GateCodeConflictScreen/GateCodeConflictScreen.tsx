@@ -7,6 +7,7 @@ import {Sheet} from '@/components/Sheet';
 import {SheetHeader} from '@/components/SheetHeader';
 import {justSavedPropertyIdAtom} from '@/hooks/useConflictPrompt';
 import {useGateCode} from '@/hooks/useGateCode';
+import {useGoBack} from '@/hooks/useGoBack';
 import {useProperty} from '@/hooks/useProperty';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {StackScreenProps} from '@/navigation/routes';
@@ -14,10 +15,10 @@ import type {StackScreenProps} from '@/navigation/routes';
 import {CodeChoice} from './components/CodeChoice';
 
 export function GateCodeConflictScreen({
-  navigation,
   route,
 }: StackScreenProps<'GateCodeConflict'>): ReactElement {
   const {propertyId} = route.params;
+  const goBack = useGoBack();
   const {sync} = useRuntime();
   const setJustSavedPropertyId = useSetAtom(justSavedPropertyIdAtom);
   const gateCode = useGateCode(propertyId);
@@ -31,10 +32,10 @@ export function GateCodeConflictScreen({
 
   // Covers both choices, and an edit that was dropped while the prompt was open.
   useEffect(() => {
-    if (!isInConflict && navigation.isFocused()) {
-      navigation.goBack();
+    if (!isInConflict) {
+      goBack();
     }
-  }, [isInConflict, navigation]);
+  }, [isInConflict, goBack]);
 
   const keepOwnCode = (): void => {
     setJustSavedPropertyId(propertyId);
@@ -60,11 +61,7 @@ export function GateCodeConflictScreen({
           time={pendingEdit?.createdAt ?? null}
           onKeep={keepOwnCode}
         />
-        <Button
-          variant="secondary"
-          label="Decide later"
-          onPress={navigation.goBack}
-        />
+        <Button variant="secondary" label="Decide later" onPress={goBack} />
       </View>
     </Sheet>
   );

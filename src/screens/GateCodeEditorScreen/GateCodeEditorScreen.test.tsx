@@ -27,6 +27,19 @@ it.each([
   expect(app.store.getGateCode(app.propertyId).code).toBe(savedCode);
 });
 
+it('saves once for a double tap on Save', async () => {
+  const app = await openEditor(['#4321']);
+  await enterText('Gate code', '#9999');
+  const saveButton = getSaveButton();
+
+  await runEvent(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(app.store.getGateCode(app.propertyId).version).toBe(2);
+});
+
 it('confirms a save', async () => {
   await openSampleCourt();
 

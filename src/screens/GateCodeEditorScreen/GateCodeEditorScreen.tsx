@@ -50,9 +50,18 @@ export function GateCodeEditorScreen({
       navigation.dispatch(action);
     }
   });
-  const closeEditor = (): void => navigation.pop();
+
+  // The isFocused checks ignore the second tap of a double tap.
+  const closeEditor = (): void => {
+    if (navigation.isFocused()) {
+      navigation.pop();
+    }
+  };
 
   const saveCode = (): void => {
+    if (!navigation.isFocused()) {
+      return;
+    }
     setJustSavedPropertyId(propertyId);
     try {
       sync.enqueueEdit({

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -10,13 +9,14 @@ import {CodeText} from '@/components/CodeText';
 import {ScrollContent} from '@/components/ScrollContent';
 import {StatusMessage} from '@/components/StatusMessage';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useGoBack} from '@/hooks/useGoBack';
 
 const TITLE = 'Access code replaced';
 /** 12 characters fit one line on a 320-point screen. */
 const CODE_FONT_SIZE = 34;
 
 export function NewAccessCode({code}: {code: string}): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   useAnnouncement(TITLE);
 
   return (
@@ -40,7 +40,7 @@ export function NewAccessCode({code}: {code: string}): ReactElement {
         </View>
       </ScrollContent>
       <BottomBar>
-        <Button label="Done" onPress={navigation.goBack} />
+        <Button label="Done" onPress={goBack} />
       </BottomBar>
     </>
   );

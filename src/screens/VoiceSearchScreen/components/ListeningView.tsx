@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Text, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
+import {useGoBack} from '@/hooks/useGoBack';
 
 import {MicrophonePulse} from './MicrophonePulse';
 
@@ -16,7 +16,7 @@ interface ListeningViewProps {
 export function ListeningView({transcript}: ListeningViewProps): ReactElement {
   const isListening = transcript !== null;
   const text = transcript ?? '';
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const lastWordIndex = text.lastIndexOf(' ') + 1;
 
   return (
@@ -46,7 +46,7 @@ export function ListeningView({transcript}: ListeningViewProps): ReactElement {
       <Button
         variant="secondary"
         label="Cancel"
-        onPress={navigation.goBack}
+        onPress={goBack}
         className="mt-1"
       />
     </>

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -9,6 +8,7 @@ import {
   type StatusMessageProps,
 } from '@/components/StatusMessage';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useGoBack} from '@/hooks/useGoBack';
 
 interface VoiceNoticeProps extends StatusMessageProps {
   action: {label: string; icon?: LucideIcon; onPress(): void};
@@ -19,7 +19,7 @@ export function VoiceNotice({
   action,
   ...messageProps
 }: VoiceNoticeProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   useAnnouncement(messageProps.title);
 
   return (
@@ -27,11 +27,7 @@ export function VoiceNotice({
       <StatusMessage {...messageProps} />
       <View className="gap-2.5 pt-2.5">
         <Button {...action} />
-        <Button
-          variant="secondary"
-          label="Use the list"
-          onPress={navigation.goBack}
-        />
+        <Button variant="secondary" label="Use the list" onPress={goBack} />
       </View>
     </>
   );
