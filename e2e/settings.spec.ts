@@ -50,3 +50,25 @@ test('acceptance 10: the dark theme stays after a restart', async ({
   await phone.openTab('Settings');
   await expect(phone.getRadio('Dark')).toBeChecked();
 });
+
+test('a double tap on Sign out does not confirm it', async ({phone, store}) => {
+  await phone.unlock(store);
+  await phone.openTab('Settings');
+  await phone.getButton('Sign out').click();
+  const confirmButton = phone
+    .getSheet()
+    .getByRole('button', {name: 'Sign out'});
+  await confirmButton.click({trial: true});
+  const {x, y, width} = (await confirmButton.boundingBox())!;
+  await phone.getButton('Cancel').click();
+
+  // With the timers paused, the second tap is immediate however slow the machine is.
+  await phone.page.clock.install();
+  await phone.page.clock.pauseAt(Date.now() + 1_000);
+  await phone.getButton('Sign out').dispatchEvent('click');
+  await phone.page.clock.runFor(300);
+  await phone.page.mouse.click(x + width / 2, y + 20);
+  await phone.page.clock.resume();
+
+  await expect(phone.getHeading('Sign out?')).toBeVisible();
+});

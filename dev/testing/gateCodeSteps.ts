@@ -1,4 +1,12 @@
-import {createTestApp, enterText, pressButton} from './renderApp';
+import {
+  advanceTime,
+  createTestApp,
+  enterText,
+  pressButton,
+  runEvent,
+} from './renderApp';
+
+const ALL_RETRY_DELAYS_MS = 5000 + 30_000 + 120_000 + 120_000;
 
 /** Opens Property Detail of "Sample Court" after saving codes on the server in order. */
 export async function openSampleCourt(codes = ['#1107', '#4321']) {
@@ -21,4 +29,23 @@ export async function saveGateCode(code: string) {
   await pressButton('Edit gate code');
   await enterText('Gate code', code);
   await pressButton('Save');
+}
+
+/** The driver saves #9999 from version 1 after another driver saved #5555 as version 2. */
+export async function openConflictPrompt() {
+  const app = await openSampleCourt(['#4321']);
+  await pressButton('Edit gate code');
+  await enterText('Gate code', '#9999');
+  await runEvent(() => app.store.setGateCode(app.propertyId, '#5555'));
+  await pressButton('Save');
+  return app;
+}
+
+/** Ends on Property Detail, after all five attempts to save #9999 have failed. */
+export async function openFailedEdit() {
+  const app = await openSampleCourt();
+  app.services.transport.setFault('serverError', {route: 'PUT /gatecodes'});
+  await saveGateCode('#9999');
+  await advanceTime(ALL_RETRY_DELAYS_MS);
+  return app;
 }

@@ -82,6 +82,12 @@ describe('Info.plist', () => {
     },
   );
 
+  it('discloses that Apple can process the audio', () => {
+    expect(infoPlist.NSSpeechRecognitionUsageDescription).toContain(
+      'Apple processes the audio',
+    );
+  });
+
   it('allows the navigation apps to be detected', () => {
     expect(infoPlist.LSApplicationQueriesSchemes).toEqual([
       'comgooglemaps',

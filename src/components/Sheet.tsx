@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -17,6 +17,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useBottomPadding} from '@/hooks/useBottomPadding';
+import {DOUBLE_TAP_INTERVAL_MS} from '@/hooks/useDoubleTapGuard';
 import {useGoBack} from '@/hooks/useGoBack';
 
 const ENTRY_OFFSET = 160;
@@ -40,6 +41,16 @@ export function Sheet({children, footer}: SheetProps): ReactElement {
   useEffect(() => {
     offset.set(withTiming(0, SLIDE_TIMING));
   }, [offset]);
+
+  // The second tap of a double tap must not press a button that has just appeared under it.
+  const [isBlockingTaps, setIsBlockingTaps] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsBlockingTaps(false),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   const dragGesture = usePanGesture({
     testID: 'sheet-drag',
@@ -90,6 +101,9 @@ export function Sheet({children, footer}: SheetProps): ReactElement {
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
+      {isBlockingTaps && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

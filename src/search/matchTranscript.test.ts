@@ -172,6 +172,18 @@ describe('addresses', () => {
   });
 });
 
+test('ranks a matching house number above a matching street word', () => {
+  const store = {
+    'Same Street': '900 Sample Rd',
+    'Same Number': '1250 Birch Rd',
+  };
+
+  expect(matchNames(store, '1250 sample road')).toEqual([
+    'Same Number',
+    'Same Street',
+  ]);
+});
+
 describe('names', () => {
   test.each([
     ['The Maxwell', 'take me to the maxwell hotel please'],

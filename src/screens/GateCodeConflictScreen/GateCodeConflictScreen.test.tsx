@@ -1,17 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {openSampleCourt} from '../../../dev/testing/gateCodeSteps';
-import {enterText, pressButton, runEvent} from '../../../dev/testing/renderApp';
-
-/** The driver saves #9999 from version 1 after another driver saved #5555 as version 2. */
-async function openConflictPrompt() {
-  const app = await openSampleCourt(['#4321']);
-  await pressButton('Edit gate code');
-  await enterText('Gate code', '#9999');
-  await runEvent(() => app.store.setGateCode(app.propertyId, '#5555'));
-  await pressButton('Save');
-  return app;
-}
+import {openConflictPrompt} from '../../../dev/testing/gateCodeSteps';
+import {pressButton, runEvent} from '../../../dev/testing/renderApp';
 
 it('opens by itself with both codes', async () => {
   await openConflictPrompt();

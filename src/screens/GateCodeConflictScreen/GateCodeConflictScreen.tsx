@@ -42,12 +42,15 @@ export function GateCodeConflictScreen({
     sync.resendEdit(propertyId, record?.version ?? 0);
   };
 
+  // A revocation resets baseVersion to 0, so such an edit conflicts even if nobody changed the code.
+  const explanation =
+    pendingEdit?.baseVersion === 0
+      ? `The saved code for ${propertyName} is different from yours.`
+      : `Another driver changed the code for ${propertyName} before yours was saved.`;
+
   return (
     <Sheet>
-      <SheetHeader
-        title="Which code is right?"
-        subtitle={`Another driver changed the code for ${propertyName} before yours was saved.`}
-      />
+      <SheetHeader title="Which code is right?" subtitle={explanation} />
       <View className="gap-2.5">
         <CodeChoice
           title="Saved code"

@@ -184,3 +184,14 @@ it('closes on Cancel without a question', async () => {
     screen.getByRole('button', {name: 'Edit gate code'}),
   ).toBeOnTheScreen();
 });
+
+it("offers the server's code as the previous code of a pending edit", async () => {
+  const app = await openSampleCourt(['#1107', '#4321']);
+  await runEvent(() => app.services.connectivity.setConnected(false));
+  await saveGateCode('#9999');
+  await pressButton('Edit gate code');
+
+  await pressButton('Use this');
+
+  expect(screen.getByLabelText('Gate code')).toHaveDisplayValue('#4321');
+});

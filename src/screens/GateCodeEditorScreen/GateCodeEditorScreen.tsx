@@ -35,6 +35,12 @@ export function GateCodeEditorScreen({
   );
   const [propertyName] = useState(useProperty(propertyId)?.name ?? '');
 
+  // Under a pending edit, the code before the driver's change is the server's current one.
+  const previousCode =
+    record?.code && record.code !== initialCode
+      ? record.code
+      : record?.previousCode;
+
   const [code, setCode] = useState(initialCode ?? '');
   const [step, setStep] = useState<EditorStep>('edit');
   const [hasStorageError, setHasStorageError] = useState(false);
@@ -112,11 +118,8 @@ export function GateCodeEditorScreen({
               onChange={setCode}
               onSubmit={submitCode}
             />
-            {record?.previousCode && (
-              <PreviousCodeRow
-                previousCode={record.previousCode}
-                onUse={setCode}
-              />
+            {previousCode && (
+              <PreviousCodeRow previousCode={previousCode} onUse={setCode} />
             )}
           </View>
         </>

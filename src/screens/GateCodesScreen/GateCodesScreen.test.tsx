@@ -4,6 +4,10 @@ import {DeviceEventEmitter} from 'react-native';
 import * as gateCodeText from '@/utils/gateCode';
 
 import {
+  openConflictPrompt,
+  openSampleCourt,
+} from '../../../dev/testing/gateCodeSteps';
+import {
   advanceTime,
   createTestApp,
   enterText,
@@ -142,4 +146,35 @@ describe('row renders', () => {
     );
     expect(spellSpy).not.toHaveBeenCalled();
   });
+});
+
+it("gives an old cache's age on Gate Codes while the refresh hangs", async () => {
+  const app = await openSampleCourt();
+  app.services.transport.setFault('timeout');
+  jest.setSystemTime(Date.now() + 24 * 3_600_000);
+
+  await app.relaunch();
+  await pressTab('Gate codes');
+
+  expect(screen.getByText('1 gate · synced a day ago')).toBeOnTheScreen();
+});
+
+it('shows the offline banner on Gate Codes', async () => {
+  const app = await openSampleCourt();
+  await app.relaunch();
+  await pressTab('Gate codes');
+
+  await runEvent(() => app.services.connectivity.setConnected(false));
+
+  expect(screen.getByText(/You're offline. Last synced/)).toBeOnTheScreen();
+});
+
+it('opens the prompt from a marked Gate Codes row', async () => {
+  const app = await openConflictPrompt();
+  await app.relaunch();
+  await pressTab('Gate codes');
+
+  await pressButton(/Conflict/);
+
+  expect(screen.getByText('Which code is right?')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {
+  openFailedEdit,
   openSampleCourt,
   saveGateCode,
 } from '../../../dev/testing/gateCodeSteps';
@@ -9,8 +10,6 @@ import {
   pressButton,
   runEvent,
 } from '../../../dev/testing/renderApp';
-
-const ALL_RETRY_DELAYS_MS = 5000 + 30_000 + 120_000 + 120_000;
 
 it.each([
   '#4321',
@@ -95,22 +94,14 @@ it("returns to the server's code when an offline edit is discarded", async () =>
 });
 
 describe('after five failed attempts', () => {
-  async function failEdit() {
-    const app = await openSampleCourt();
-    app.services.transport.setFault('serverError', {route: 'PUT /gatecodes'});
-    await saveGateCode('#9999');
-    await advanceTime(ALL_RETRY_DELAYS_MS);
-    return app;
-  }
-
   it('marks the edit as not sent', async () => {
-    await failEdit();
+    await openFailedEdit();
 
     expect(screen.getByText('Not sent')).toBeOnTheScreen();
   });
 
   it('saves the edit on Retry', async () => {
-    const app = await failEdit();
+    const app = await openFailedEdit();
     app.services.transport.setFault(null);
 
     await pressButton('Retry');
@@ -125,4 +116,17 @@ it('explains a deletion while open', async () => {
   await runEvent(() => app.store.deleteProperty(app.propertyId));
 
   expect(screen.getByText('This property was removed')).toBeOnTheScreen();
+});
+
+it('shows a code of 20 characters with no line limit', async () => {
+  const code = '#1234*5678#KEY 90210';
+  await openSampleCourt([code]);
+
+  expect(screen.getByText(code).props.numberOfLines).toBeUndefined();
+});
+
+it('sets the code in the monospace font', async () => {
+  await openSampleCourt();
+
+  expect(screen.getByText('#4321').props.className).toContain('font-code');
 });

@@ -1,7 +1,11 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter, RefreshControl} from 'react-native';
 
-import {saveGateCode} from '../../../dev/testing/gateCodeSteps';
+import {
+  openConflictPrompt,
+  openFailedEdit,
+  saveGateCode,
+} from '../../../dev/testing/gateCodeSteps';
 import {
   advanceTime,
   createTestApp,
@@ -193,4 +197,19 @@ describe('an edit for a deleted property', () => {
 
     expect(screen.queryByText(/A manager removed/)).not.toBeOnTheScreen();
   });
+});
+
+it('shows the banner on Property List for a failed edit', async () => {
+  const app = await openFailedEdit();
+
+  await app.relaunch();
+
+  expect(screen.getByText(/needs your attention/)).toBeOnTheScreen();
+});
+
+it('marks the Property List row of an edit in conflict', async () => {
+  const app = await openConflictPrompt();
+  await app.relaunch();
+
+  expect(screen.getByRole('button', {name: /Conflict/})).toBeOnTheScreen();
 });

@@ -2,15 +2,25 @@ import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 
 import {pendingEditsAtom} from '@/atoms/pendingEdits';
-import {isOfflineAtom} from '@/atoms/syncStatus';
+import {isOfflineAtom, lastSyncedAtAtom} from '@/atoms/syncStatus';
 import {TabHeader} from '@/components/TabHeader';
+import {useRelativeTime} from '@/hooks/useRelativeTime';
 import {formatCount} from '@/utils/formatCount';
 
-function getSyncSummary(unsentEditCount: number, isOffline: boolean): string {
+function getSyncSummary(
+  unsentEditCount: number,
+  isOffline: boolean,
+  lastSyncedText: string | null,
+): string {
   if (unsentEditCount > 0) {
     return formatCount(unsentEditCount, 'unsent change', 'unsent changes');
   }
-  return isOffline ? 'saved on this phone' : 'up to date';
+  if (isOffline || lastSyncedText === null) {
+    return 'saved on this phone';
+  }
+  return lastSyncedText === 'just now'
+    ? 'up to date'
+    : `synced ${lastSyncedText}`;
 }
 
 export function GateCodesHeader({
@@ -20,7 +30,8 @@ export function GateCodesHeader({
 }): ReactElement {
   const unsentEditCount = Object.keys(useAtomValue(pendingEditsAtom)).length;
   const isOffline = useAtomValue(isOfflineAtom);
-  const subtitle = `${formatCount(gateCount, 'gate', 'gates')} · ${getSyncSummary(unsentEditCount, isOffline)}`;
+  const lastSyncedText = useRelativeTime(useAtomValue(lastSyncedAtAtom));
+  const subtitle = `${formatCount(gateCount, 'gate', 'gates')} · ${getSyncSummary(unsentEditCount, isOffline, lastSyncedText)}`;
 
   return (
     <TabHeader title="Gate codes" subtitle={gateCount > 0 ? subtitle : ''} />

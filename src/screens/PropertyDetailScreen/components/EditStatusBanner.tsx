@@ -42,8 +42,8 @@ export function EditStatusBanner({
         <Banner
           tone="danger"
           icon={TriangleAlert}
-          message={`Another driver saved ${text} before your change.`}
-          accessibilityLabel={`Another driver saved ${spokenText} before your change.`}
+          message={`Your change isn't saved. Other drivers see ${text}.`}
+          accessibilityLabel={`Your change isn't saved. Other drivers see ${spokenText}.`}
           action={{
             label: 'Review',
             onPress: () =>

@@ -7,6 +7,7 @@ import type {Property} from '@/api/types';
 import {BottomBar} from '@/components/BottomBar';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
+import {useDoubleTapGuard} from '@/hooks/useDoubleTapGuard';
 import {useGateCode} from '@/hooks/useGateCode';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useStartNavigation} from '@/hooks/useStartNavigation';
@@ -18,6 +19,7 @@ export function PropertyActions({
 }): ReactElement {
   const navigation = useNavigation();
   const startNavigation = useStartNavigation();
+  const navigateToProperty = useDoubleTapGuard(() => startNavigation(property));
   const {isNarrow} = useLayoutSize();
   const {pendingEdit} = useGateCode(property.id);
   const editRouteName =
@@ -37,7 +39,7 @@ export function PropertyActions({
         <Button
           label="Navigate"
           icon={Navigation}
-          onPress={() => startNavigation(property)}
+          onPress={navigateToProperty}
         />
       </ButtonRow>
     </BottomBar>
