@@ -75,8 +75,11 @@ export async function createManagerClient(
     return gateCodes.find(gateCode => gateCode.propertyId === id);
   }
 
-  async function saveGateCode(property: Property, code: string): Promise<void> {
-    const baseVersion = (await findGateCode(property))?.version ?? 0;
+  async function putGateCode(
+    property: Property,
+    code: string,
+    baseVersion: number,
+  ): Promise<void> {
     getData(
       await client.PUT('/gatecodes/{propertyId}', {
         params: {path: {propertyId: property.id}},
@@ -87,7 +90,14 @@ export async function createManagerClient(
 
   return {
     findGateCode,
-    saveGateCode,
+
+    async saveGateCode(property, code) {
+      await putGateCode(
+        property,
+        code,
+        (await findGateCode(property))?.version ?? 0,
+      );
+    },
 
     async addProperty({coordinates, gateCode, sitePlan, ...fields}) {
       const details = {
@@ -106,7 +116,11 @@ export async function createManagerClient(
       };
       const property = getData(await client.POST('/properties', {body}));
       if (gateCode) {
-        await saveGateCode(property, gateCode.code);
+        await putGateCode(
+          property,
+          gateCode.code,
+          gateCode.previousCode ? 1 : 0,
+        );
       }
       return property;
     },
