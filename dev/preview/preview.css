@@ -84,3 +84,12 @@ body > div[style*='safe-area-inset'] {
   border-radius: 3px;
   background: currentColor;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. With display: none,
+ * FlashList measures every row as 0 high and mounts the whole list.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
