@@ -42,3 +42,13 @@ it('leads back to the list', async () => {
 
   expect(screen.getByLabelText('Search name or address')).toBeOnTheScreen();
 });
+
+it('renders no string outside a Text element', async () => {
+  await crashPropertyDetail();
+
+  const viewsWithStrings = screen.root.findAll(
+    ({type, children}) =>
+      type === 'View' && children.some(child => typeof child === 'string'),
+  );
+  expect(viewsWithStrings.length).toBe(0);
+});

@@ -24,7 +24,6 @@ export function CrashScreen({onRestart}: {onRestart(): void}): ReactElement {
 
   return (
     <ThemeRoot preference="system">
-      {' '}
       <View className="flex-1" style={{paddingTop: top}}>
         <ScrollContent>
           <EmptyState
