@@ -47,6 +47,18 @@ function readModulePaths(sourceMapPath: string): string[] {
   return sources.map(source => path.relative(REPOSITORY_ROOT, source));
 }
 
+/** Returns none when dev/ has been deleted, which a release allows. */
+function readTestLogins(): string[] {
+  if (!fs.existsSync(path.join(REPOSITORY_ROOT, 'dev'))) {
+    return [];
+  }
+  const stores: typeof import('../../dev/sampleStore/stores') = require('../../dev/sampleStore/stores');
+  return [stores.SAMPLE_STORE, stores.EMPTY_STORE].flatMap(store => [
+    store.accessCode,
+    store.managerCode,
+  ]);
+}
+
 function buildBundle(platform: Platform): ReleaseBundle {
   const outputDirectory = path.join(REPOSITORY_ROOT, 'build', platform);
   const javaScriptPath = path.join(outputDirectory, 'index.js');
@@ -77,5 +89,5 @@ for (const platform of PLATFORMS) {
   console.log(
     `${platform}: ${bundle.modulePaths.length} modules, ${megabytes} MB of bytecode without the address index`,
   );
-  reportProblems(platform, findBundleProblems(bundle));
+  reportProblems(platform, findBundleProblems(bundle, readTestLogins()));
 }

@@ -1,6 +1,6 @@
-import {SAMPLE_STORE} from '../../dev/sampleStore/stores';
 import {findBundleProblems} from './bundleProblems';
 
+const TEST_LOGINS = ['LOGIN1', 'LOGIN2'];
 const VALID_BUNDLE = {
   javaScript: 'start();',
   modulePaths: ['index.js', 'node_modules/library/dev/index.js'],
@@ -8,7 +8,7 @@ const VALID_BUNDLE = {
 };
 
 it('accepts a bundle at the size limit', () => {
-  expect(findBundleProblems(VALID_BUNDLE)).toEqual([]);
+  expect(findBundleProblems(VALID_BUNDLE, TEST_LOGINS)).toEqual([]);
 });
 
 it.each([
@@ -20,12 +20,12 @@ it.each([
   ],
   [
     'a test login in any case',
-    {javaScript: `unlock("${SAMPLE_STORE.managerCode.toLowerCase()}")`},
-    `test login ${SAMPLE_STORE.managerCode}`,
+    {javaScript: 'unlock("login2")'},
+    'test login LOGIN2',
   ],
   ['a source map without the entry point', {modulePaths: []}, 'index.js'],
 ])('reports %s', (_description, changes, expectedText) => {
-  expect(findBundleProblems({...VALID_BUNDLE, ...changes})).toEqual([
-    expect.stringContaining(expectedText),
-  ]);
+  expect(
+    findBundleProblems({...VALID_BUNDLE, ...changes}, TEST_LOGINS),
+  ).toEqual([expect.stringContaining(expectedText)]);
 });

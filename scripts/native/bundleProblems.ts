@@ -1,11 +1,4 @@
-import {EMPTY_STORE, SAMPLE_STORE} from '../../dev/sampleStore/stores';
-
 const MAX_APP_BYTE_COUNT = 4_500_000;
-
-const TEST_LOGINS = [SAMPLE_STORE, EMPTY_STORE].flatMap(store => [
-  store.accessCode,
-  store.managerCode,
-]);
 
 export interface ReleaseBundle {
   javaScript: string;
@@ -15,7 +8,10 @@ export interface ReleaseBundle {
   appByteCount: number;
 }
 
-export function findBundleProblems(bundle: ReleaseBundle): string[] {
+export function findBundleProblems(
+  bundle: ReleaseBundle,
+  testLogins: readonly string[],
+): string[] {
   const problems: string[] = [];
   if (bundle.appByteCount > MAX_APP_BYTE_COUNT) {
     problems.push(
@@ -33,7 +29,7 @@ export function findBundleProblems(bundle: ReleaseBundle): string[] {
   }
   // Access codes are case-insensitive.
   const upperCaseJavaScript = bundle.javaScript.toUpperCase();
-  for (const login of TEST_LOGINS) {
+  for (const login of testLogins) {
     if (upperCaseJavaScript.includes(login.toUpperCase())) {
       problems.push(`the bundle includes the test login ${login}`);
     }
