@@ -1,10 +1,11 @@
 import {expect} from '@playwright/test';
 
+import {SAMPLE_STORE} from '../../dev/sampleStore/stores';
 import {generateCode} from '../support/fixtures';
 import {captureScreen, test} from './fixtures';
 
 test('access-code', async ({phone}) => {
-  await phone.getField('Store access code').fill('NORTH24');
+  await phone.getField('Store access code').fill(SAMPLE_STORE.accessCode);
   await captureScreen(phone, 'access-code');
 
   await phone.submitAccessCode('N24');
@@ -12,7 +13,7 @@ test('access-code', async ({phone}) => {
   await captureScreen(phone, 'access-code-invalid');
 
   await phone.updateSettings({network: 'offline'});
-  await phone.submitAccessCode('NORTH24');
+  await phone.submitAccessCode(SAMPLE_STORE.accessCode);
   await expect(
     phone.getText('Connect to the internet to unlock'),
   ).toBeVisible();
