@@ -2,7 +2,7 @@ const palette = require('./src/theme/colors.json');
 const typeScale = require('./src/theme/typeScale.json');
 
 // The palette key primarySubtle becomes the class suffix primary-subtle.
-// ThemeProvider sets the variables.
+// ThemeRoot sets the variables.
 const paletteColors = Object.fromEntries(
   Object.keys(palette.light).map(name => [
     name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`),

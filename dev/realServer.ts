@@ -30,7 +30,7 @@ export interface RealServer {
   stop(): Promise<void>;
 }
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const probe = createServer().listen(0, HOST);
   await once(probe, 'listening');
   const {port} = probe.address() as AddressInfo;

@@ -3,7 +3,7 @@ import {expect} from '@playwright/test';
 import {test} from './support/fixtures';
 import {SAMPLE_COURT} from './support/samples';
 
-/** The specification's limit for a live change to reach an open screen. */
+/** The maximum time for a live change to reach an open screen. */
 const LIVE_UPDATE_TIMEOUT_MS = 5_000;
 
 test('acceptance 7: the second save from one version shows both codes', async ({

@@ -35,7 +35,7 @@ export type PropertySeed = Partial<Property> & {
 };
 
 /** The updatedBy of the writes that a test makes directly. */
-export const OTHER_USER_ID = '00000000-0000-4000-8000-000000000000';
+const OTHER_USER_ID = '00000000-0000-4000-8000-000000000000';
 
 function selectSince<T>(rows: Map<string, Row<T>>, cursor: number): T[] {
   return [...rows.values()]

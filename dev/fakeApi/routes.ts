@@ -17,7 +17,7 @@ import {
   parseUnlockCode,
 } from './validation';
 
-export interface RouteContext {
+interface RouteContext {
   auth: FakeAuth;
   stores: FakeStore[];
   token: string;

@@ -3,4 +3,3 @@ export {
   FAKE_API_URL,
   type FakeServices,
 } from './createFakeServices';
-export {FakeMapImageView, FakePinMapView} from './mapViews';

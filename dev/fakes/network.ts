@@ -16,7 +16,7 @@ export type Fault =
   /** The request takes FaultOptions.delayMs to arrive, even if it is aborted meanwhile. */
   | 'delayedRequest';
 
-export interface FaultOptions {
+interface FaultOptions {
   /** A prefix of "METHOD /path", such as "PUT /gatecodes". Sockets are "WS /events". */
   route?: string;
   /** The number of requests affected. The default is all, until the next setFault. */

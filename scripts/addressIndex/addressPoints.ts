@@ -7,7 +7,7 @@ import type {AddressRow} from './addressRows';
 /** Six decimal places of a degree are about 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-export interface Position {
+interface Position {
   latitude: number;
   longitude: number;
 }

@@ -30,7 +30,7 @@ export type SaveResult =
   /** gateCode is the current record, or null if the property has no saved code. */
   | {status: 'conflict'; gateCode: GateCode | null};
 
-export interface ImageRequest {
+interface ImageRequest {
   url: string;
   headers: Record<string, string>;
 }

@@ -9,9 +9,9 @@ import {TONE_STYLES, type ToneStyle} from '@/theme/tones';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'subtle' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'subtle' | 'danger';
 
-export const BUTTON_STYLES: Record<ButtonVariant, ToneStyle> = {
+const BUTTON_STYLES: Record<ButtonVariant, ToneStyle> = {
   primary: {
     backgroundClass: 'bg-primary',
     textClass: 'text-on-primary',

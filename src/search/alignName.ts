@@ -4,7 +4,7 @@ import type {PropertyName} from './parseName';
 import type {Span} from './types';
 
 /** A span of the transcript and the span of the name that it matches. */
-export interface WordPair {
+interface WordPair {
   spoken: Span;
   name: Span;
   isExact: boolean;

@@ -1,7 +1,7 @@
 import {IMAGE_TIMEOUT_MS} from '@/api/apiClient';
 import {runWithTimeout} from '@/api/runWithTimeout';
 
-export const MAX_ACTIVE_DOWNLOAD_COUNT = 3;
+const MAX_ACTIVE_DOWNLOAD_COUNT = 3;
 
 /** By the number of failed rounds since the last success; the last delay repeats. */
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];

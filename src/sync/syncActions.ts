@@ -5,7 +5,7 @@ import {clearDroppedEdits, getEdit, putEdit, removeEdit} from './editStore';
 import {restartEdit} from './editTransitions';
 import type {SyncEngine} from './syncEngine';
 
-export interface NewEdit {
+interface NewEdit {
   propertyId: string;
   newCode: string;
   /** The cached version when the editor opened; 0 if the property had no code. */

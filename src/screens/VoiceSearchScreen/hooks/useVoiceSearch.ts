@@ -16,7 +16,7 @@ const voiceIndexAtom = atom(get => buildVoiceIndex(get(propertiesAtom)));
 
 export type VoiceFailure = SpeechErrorKind | 'interrupted';
 
-export type VoiceSearchState =
+type VoiceSearchState =
   | {step: 'starting'}
   | {step: 'disclosure'}
   | {step: 'listening'; transcript: string}
