@@ -20,7 +20,7 @@ export interface PendingEdit {
 }
 
 /** An edit that was not saved because its property was deleted. */
-export interface DroppedEdit {
+interface DroppedEdit {
   propertyId: string;
   propertyName: string | null;
 }
@@ -44,3 +44,12 @@ export const editQueueAtom = createPersistedAtom<EditQueue>({
 export const pendingEditsAtom = atom(get => get(editQueueAtom).edits);
 
 export const droppedEditsAtom = atom(get => get(editQueueAtom).droppedEdits);
+
+export const unsentEditCountAtom = atom(
+  get => Object.keys(get(pendingEditsAtom)).length,
+);
+
+/** Whether the edit waits for the driver's decision instead of being sent again. */
+export function isEditUnresolved({state}: PendingEdit): boolean {
+  return state === 'conflict' || state === 'failed';
+}

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type {PropertyType} from '@/api/types';
-import type {PendingEdit} from '@/atoms/pendingEdits';
+import type {PendingEditState} from '@/atoms/pendingEdits';
 
 import type {BadgeProps} from './Badge';
 
@@ -18,7 +18,7 @@ export const PROPERTY_TYPE_BADGES: Record<
 };
 
 export const EDIT_STATE_BADGES: Record<
-  PendingEdit['state'],
+  PendingEditState,
   Required<BadgeProps>
 > = {
   pending: {label: 'Pending', tone: 'warning', icon: Clock},

@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 
 import type {Property} from '@/api/types';
-import type {PendingEdit} from '@/atoms/pendingEdits';
+import type {PendingEditState} from '@/atoms/pendingEdits';
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
 import {EDIT_STATE_BADGES} from '@/components/badgeStyles';
@@ -25,7 +25,7 @@ const ROUTES_BY_EDIT_STATE = {
   sent: 'GateCodeEditor',
   conflict: 'GateCodeConflict',
   failed: 'PropertyDetail',
-} as const satisfies Record<PendingEdit['state'], string>;
+} as const satisfies Record<PendingEditState, string>;
 
 export const GateCodeRow = memo(function GateCodeRowView({
   property,

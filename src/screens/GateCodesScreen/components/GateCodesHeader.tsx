@@ -1,7 +1,7 @@
 import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 
-import {pendingEditsAtom} from '@/atoms/pendingEdits';
+import {unsentEditCountAtom} from '@/atoms/pendingEdits';
 import {isOfflineAtom, lastSyncedAtAtom} from '@/atoms/syncStatus';
 import {TabHeader} from '@/components/TabHeader';
 import {useRelativeTime} from '@/hooks/useRelativeTime';
@@ -28,7 +28,7 @@ export function GateCodesHeader({
 }: {
   gateCount: number;
 }): ReactElement {
-  const unsentEditCount = Object.keys(useAtomValue(pendingEditsAtom)).length;
+  const unsentEditCount = useAtomValue(unsentEditCountAtom);
   const isOffline = useAtomValue(isOfflineAtom);
   const lastSyncedText = useRelativeTime(useAtomValue(lastSyncedAtAtom));
   const subtitle = `${formatCount(gateCount, 'gate', 'gates')} · ${getSyncSummary(unsentEditCount, isOffline, lastSyncedText)}`;

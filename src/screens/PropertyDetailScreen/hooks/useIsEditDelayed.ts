@@ -1,6 +1,6 @@
 import {useAtomValue} from 'jotai';
 
-import type {PendingEdit} from '@/atoms/pendingEdits';
+import {isEditUnresolved, type PendingEdit} from '@/atoms/pendingEdits';
 import {isOfflineAtom} from '@/atoms/syncStatus';
 
 /** False during the first attempt of an online save, which usually ends before a banner could be read. */
@@ -9,10 +9,5 @@ export function useIsEditDelayed(pendingEdit: PendingEdit | null): boolean {
   if (pendingEdit === null) {
     return false;
   }
-  return (
-    isOffline ||
-    pendingEdit.attempts > 0 ||
-    pendingEdit.state === 'conflict' ||
-    pendingEdit.state === 'failed'
-  );
+  return isOffline || pendingEdit.attempts > 0 || isEditUnresolved(pendingEdit);
 }

@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 
-import {pendingEditsAtom} from '@/atoms/pendingEdits';
+import {isEditUnresolved, pendingEditsAtom} from '@/atoms/pendingEdits';
 import {Banner} from '@/components/Banner';
 import {formatCount} from '@/utils/formatCount';
 
@@ -15,7 +15,7 @@ export function UnresolvedEditsBanner({
   onReview,
 }: UnresolvedEditsBannerProps): ReactElement | null {
   const unresolvedEdits = Object.values(useAtomValue(pendingEditsAtom)).filter(
-    ({state}) => state === 'conflict' || state === 'failed',
+    isEditUnresolved,
   );
   const [firstEdit] = unresolvedEdits;
 

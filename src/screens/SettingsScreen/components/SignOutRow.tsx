@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type {ReactElement} from 'react';
 
-import {pendingEditsAtom} from '@/atoms/pendingEdits';
+import {unsentEditCountAtom} from '@/atoms/pendingEdits';
 import {MenuGroup} from '@/components/MenuGroup';
 import {MenuRow} from '@/components/MenuRow';
 import {useConfirmation} from '@/hooks/useConfirmation';
@@ -15,7 +15,7 @@ const SIGN_OUT_NOTICE =
 export function SignOutRow(): ReactElement {
   const {session} = useRuntime();
   const requestConfirmation = useConfirmation();
-  const unsentEditCount = Object.keys(useAtomValue(pendingEditsAtom)).length;
+  const unsentEditCount = useAtomValue(unsentEditCountAtom);
 
   const confirmSignOut = async (): Promise<void> => {
     const unsentWarning = `${formatCount(unsentEditCount, "gate code change hasn't", "gate code changes haven't")} been sent and will be lost.`;
