@@ -1,3 +1,4 @@
+import {limitImageSize} from '@/adapters/imageSize';
 import type {
   ImagePicker,
   ImagePickResult,
@@ -33,15 +34,13 @@ export function createFakeImagePicker(): FakeImagePicker {
     },
     /** The size shrinks in proportion to the area and to quality. */
     async compressImage(image, {maxSidePx, quality}) {
-      const scale = Math.min(
-        1,
-        maxSidePx / Math.max(image.width, image.height),
-      );
+      const {width, height} = limitImageSize(image, maxSidePx);
+      const areaRatio = (width * height) / (image.width * image.height);
       return {
         uri: `${image.uri}.compressed.jpg`,
-        width: Math.round(image.width * scale),
-        height: Math.round(image.height * scale),
-        byteCount: Math.round(image.byteCount * scale ** 2 * quality),
+        width,
+        height,
+        byteCount: Math.round(image.byteCount * areaRatio * quality),
       };
     },
     createUploadPart: async () =>

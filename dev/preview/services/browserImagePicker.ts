@@ -1,3 +1,4 @@
+import {limitImageSize} from '@/adapters/imageSize';
 import type {
   ImageEncodingOptions,
   ImagePicker,
@@ -20,9 +21,7 @@ async function encodeJpeg(
   {maxSidePx, quality}: ImageEncodingOptions,
 ): Promise<LocalImage> {
   const bitmap = await createImageBitmap(source);
-  const scale = Math.min(1, maxSidePx / Math.max(bitmap.width, bitmap.height));
-  const width = Math.round(bitmap.width * scale);
-  const height = Math.round(bitmap.height * scale);
+  const {width, height} = limitImageSize(bitmap, maxSidePx);
 
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d')!;
