@@ -12,7 +12,7 @@ import {createMapDownloads, type MapActions} from '@/sync/mapDownloads';
 import {createSyncActions, type SyncActions} from '@/sync/syncActions';
 import {startSyncEngine, type SyncEngine} from '@/sync/syncEngine';
 
-export type ManagerApi = Pick<
+type ManagerApi = Pick<
   ApiClient,
   'createProperty' | 'updateProperty' | 'deleteProperty' | 'uploadImage'
 >;
@@ -61,7 +61,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     let engineUserId: string | undefined;
 
     /** Runs one engine per session, so that no response outlives its session. */
-    function followSession(): void {
+    function restartEngineOnUserChange(): void {
       const userId = store.get(sessionAtom)?.userId;
       if (userId === engineUserId) {
         return;
@@ -81,9 +81,9 @@ export function createAppRuntime(services: Services): AppRuntime {
 
     sessionManager.clearEndedSession();
     correctLockoutClock(store);
-    followSession();
+    restartEngineOnUserChange();
     const stopFunctions = [
-      store.sub(sessionAtom, followSession),
+      store.sub(sessionAtom, restartEngineOnUserChange),
       services.appLifecycle.subscribe(() => correctLockoutClock(store)),
       mapDownloads.start(),
       stopEngine,

@@ -115,11 +115,11 @@ class CommandResult:
 def run_command(data_directory, monkeypatch, capsys):
     monkeypatch.setenv("GATEBOOK_DATA_DIRECTORY", str(data_directory))
 
-    def run(*arguments):
+    def run_command(*arguments):
         monkeypatch.setattr(sys, "argv", ["gatebook", *map(str, arguments)])
         capsys.readouterr()
         with pytest.raises(SystemExit) as exit_info:
             main()
         return CommandResult(exit_info.value.code, *capsys.readouterr())
 
-    return run
+    return run_command

@@ -32,7 +32,11 @@ function drawRectangle([x, y, width, height]: Box, attributes: string): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" ${attributes}/>`;
 }
 
-function rotate(fragment: string, [x, y]: Point, degrees: number): string {
+function rotateFragment(
+  fragment: string,
+  [x, y]: Point,
+  degrees: number,
+): string {
   return `<g transform="rotate(${degrees} ${x} ${y})">${fragment}</g>`;
 }
 
@@ -94,7 +98,7 @@ export function drawStreet(name: string, box: Box): string {
   });
   return (
     drawRectangle(box, 'fill="#C9CDD7"') +
-    rotate(centerLine + label, [x, y], width > height ? 0 : -90)
+    rotateFragment(centerLine + label, [x, y], width > height ? 0 : -90)
   );
 }
 
@@ -116,7 +120,7 @@ export function drawBuilding(
       `rx="6" fill="${fill}" stroke="${stroke}" stroke-width="2"`,
     );
   return (
-    rotate(outline, [centerX, centerY], degrees) +
+    rotateFragment(outline, [centerX, centerY], degrees) +
     drawLabel(label, [centerX, units ? centerY - 9 : centerY], {
       size: label.length > 2 ? 21 : 28,
       color: text,
@@ -164,7 +168,7 @@ export function drawGate(
     `rx="4" fill="${GATE_COLOR}"`,
   );
   return (
-    rotate(barrier, [x, y], degrees) +
+    rotateFragment(barrier, [x, y], degrees) +
     drawLabel(label, labelPoint, {size: 18, color: GATE_COLOR})
   );
 }

@@ -71,7 +71,7 @@ export class Driver {
     );
   }
 
-  save(
+  saveCode(
     propertyId: string,
     code: string,
     {isUniqueCode, pressCount}: {isUniqueCode: boolean; pressCount: number},
@@ -106,7 +106,7 @@ export class Driver {
     }
   }
 
-  discard(propertyId: string): void {
+  discardEdit(propertyId: string): void {
     if (propertyId in this.device.read(pendingEditsAtom)) {
       this.getLastSave(propertyId)!.isWithdrawn = true;
       this.device.runtime.sync.discardEdit(propertyId);

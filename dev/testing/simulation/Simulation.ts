@@ -44,7 +44,7 @@ export class Simulation {
 
   async runSchedule(steps: Step[]): Promise<void> {
     this.recordWrites();
-    this.drivers.forEach(driver => this.unlock(driver));
+    this.drivers.forEach(driver => this.unlockDevice(driver));
     await flushPromises();
     for (const step of steps) {
       this.stepCount += 1;
@@ -85,7 +85,7 @@ export class Simulation {
     };
   }
 
-  private unlock(driver: Driver): void {
+  private unlockDevice(driver: Driver): void {
     const {device} = driver;
     if (
       device.read(sessionAtom) === null &&
@@ -116,7 +116,7 @@ export class Simulation {
       device.services.appLifecycle.setForeground(true);
     }
     await advanceTime(SETTLE_DURATION_MS);
-    this.drivers.forEach(driver => this.unlock(driver));
+    this.drivers.forEach(driver => this.unlockDevice(driver));
     await flushPromises();
   }
 
@@ -163,7 +163,7 @@ export class Simulation {
       case 'openEditor':
         return driver.openEditor(propertyId);
       case 'save':
-        return driver.save(
+        return driver.saveCode(
           propertyId,
           step.sharedCode ?? `STEP ${this.stepCount}`,
           {isUniqueCode: step.sharedCode === null, pressCount: step.pressCount},
@@ -171,7 +171,7 @@ export class Simulation {
       case 'retry':
         return driver.device.runtime.sync.retryEdit(propertyId);
       case 'discard':
-        return driver.discard(propertyId);
+        return driver.discardEdit(propertyId);
       case 'keepOwnCode':
         return driver.keepOwnCode(propertyId);
     }
@@ -186,7 +186,7 @@ export class Simulation {
         device.runtime.sync.refreshCache();
         return;
       case 'unlock':
-        return this.unlock(driver);
+        return this.unlockDevice(driver);
       case 'setFault':
         return transport.setFault(step.fault, step.options);
       case 'setConnected':

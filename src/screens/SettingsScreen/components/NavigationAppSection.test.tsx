@@ -19,7 +19,7 @@ async function chooseApp(name) {
   await runEvent(() => fireEvent.press(screen.getByRole('radio', {name})));
 }
 
-async function leaveAndReturn({appLifecycle}) {
+async function cycleForeground({appLifecycle}) {
   await runEvent(() => appLifecycle.setForeground(false));
   await runEvent(() => appLifecycle.setForeground(true));
 }
@@ -35,7 +35,7 @@ it('offers an app that was installed meanwhile', async () => {
   const {services} = await openSettingsWithWaze();
   services.links.installedSchemes.add('comgooglemaps');
 
-  await leaveAndReturn(services);
+  await cycleForeground(services);
 
   expect(screen.getByRole('radio', {name: 'Google Maps'})).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ it('selects "Device default" once the chosen app is uninstalled', async () => {
   await chooseApp('Waze');
   services.links.installedSchemes.delete('waze');
 
-  await leaveAndReturn(services);
+  await cycleForeground(services);
 
   expect(screen.getByRole('radio', {name: 'Device default'})).toBeChecked();
 });
