@@ -1,3 +1,4 @@
+import {ALL_RETRY_DELAYS_MS, SAVE_ROUTE} from './editScenarios';
 import {
   advanceTime,
   createTestApp,
@@ -5,8 +6,6 @@ import {
   pressButton,
   runEvent,
 } from './renderApp';
-
-const ALL_RETRY_DELAYS_MS = 5000 + 30_000 + 120_000 + 120_000;
 
 /** Opens Property Detail of "Sample Court" after saving codes on the server in order. */
 export async function openSampleCourt(codes = ['#1107', '#4321']) {
@@ -44,7 +43,7 @@ export async function openConflictPrompt() {
 /** Ends on Property Detail, after all five attempts to save #9999 have failed. */
 export async function openFailedEdit() {
   const app = await openSampleCourt();
-  app.services.transport.setFault('serverError', {route: 'PUT /gatecodes'});
+  app.services.transport.setFault('serverError', {route: SAVE_ROUTE});
   await saveGateCode('#9999');
   await advanceTime(ALL_RETRY_DELAYS_MS);
   return app;
