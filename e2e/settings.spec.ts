@@ -72,3 +72,16 @@ test('a double tap on Sign out does not confirm it', async ({phone, store}) => {
 
   await expect(phone.getHeading('Sign out?')).toBeVisible();
 });
+
+test('the backdrop above a full-height sheet is a 48-point target', async ({
+  phone,
+  store,
+}) => {
+  await phone.unlock(store);
+  await phone.openTab('Settings');
+  await phone.getButton('Sign out').click();
+
+  await phone.page.setViewportSize({width: 320, height: 240});
+
+  await expect(phone.getButton('Dismiss')).toHaveCSS('height', '48px');
+});

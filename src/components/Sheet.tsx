@@ -22,6 +22,9 @@ import {useGoBack} from '@/hooks/useGoBack';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
+/** The backdrop above a full-height sheet remains a touch target. */
+const MIN_BACKDROP_HEIGHT = 48;
+const STATUS_BAR_GAP = 8;
 const SLIDE_TIMING = {duration: 240, easing: Easing.out(Easing.cubic)};
 
 interface SheetProps {
@@ -71,16 +74,16 @@ export function Sheet({children, footer}: SheetProps): ReactElement {
   }));
 
   return (
-    <View
-      className="flex-1 bg-black/60"
-      style={{paddingTop: top}}
-      onAccessibilityEscape={goBack}>
+    <View className="flex-1 bg-black/60" onAccessibilityEscape={goBack}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable
           role="button"
           aria-label="Dismiss"
           onPress={goBack}
-          className="min-h-2 flex-1"
+          className="flex-1"
+          style={{
+            minHeight: Math.max(MIN_BACKDROP_HEIGHT, top + STATUS_BAR_GAP),
+          }}
         />
         <Animated.View style={[styles.shrink, slideStyle]}>
           <View
