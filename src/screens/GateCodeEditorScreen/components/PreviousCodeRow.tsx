@@ -21,7 +21,7 @@ export function PreviousCodeRow({
       <LabelledCode
         label="Previous code"
         code={previousCode}
-        className="flex-1 py-1.5"
+        className="min-w-0 flex-1 py-1.5"
       />
       <TextButton label="Use this" onPress={() => onUse(previousCode)} />
     </View>
