@@ -11,6 +11,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {CachedProperty} from '@/atoms/cache';
 import {cacheStatusAtom} from '@/atoms/syncStatus';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useRefreshControl} from '@/hooks/useRefreshControl';
 
 import {DroppedEditsBanner} from './DroppedEditsBanner';
@@ -30,7 +31,7 @@ interface SyncedListProps {
   renderItem: ListRenderItem<CachedProperty>;
   /** Shown when there are no properties and query is blank. */
   emptyState: ReactElement;
-  /** Shown with the offline and dropped-edit banners. They scroll with the list, so they cannot crowd it out. */
+  /** Shown with the offline and dropped-edit banners. */
   banner?: ReactElement;
   footer?: ReactElement;
 }
@@ -45,6 +46,7 @@ export function SyncedList({
   footer,
 }: SyncedListProps): ReactElement {
   const cacheStatus = useAtomValue(cacheStatusAtom);
+  const {hasLargeText} = useLayoutSize();
   const refreshControl = useRefreshControl();
   const listRef = useRef<FlashListRef<CachedProperty>>(null);
 
@@ -90,13 +92,15 @@ export function SyncedList({
   }
   return (
     <View className="flex-1">
+      {/* At a large text size the banners scroll, or they would crowd out the rows. */}
+      {!hasLargeText && <View className="px-5">{banners}</View>}
       <FlashList
         ref={listRef}
         data={properties}
         renderItem={renderItem}
         keyExtractor={getPropertyId}
         refreshControl={refreshControl}
-        ListHeaderComponent={banners}
+        ListHeaderComponent={hasLargeText ? banners : null}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
