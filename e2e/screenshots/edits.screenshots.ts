@@ -44,6 +44,7 @@ test('detail-pending', async ({managerPhone: phone}) => {
 
 test('detail-failed', async ({driverPhone: phone}) => {
   await phone.page.clock.install();
+  await phone.restartApp();
   await phone.openProperty('Elm Terrace');
   await phone.page.evaluate(() =>
     window.previewDevice.services.transport.setFault('serverError', {
