@@ -57,7 +57,7 @@ export function GateCodeEditorScreen({
     }
   });
 
-  // The isFocused checks ignore the second tap of a double tap.
+  // The second tap of a double tap must not close the screen below.
   const closeEditor = (): void => {
     if (navigation.isFocused()) {
       navigation.pop();
@@ -65,9 +65,6 @@ export function GateCodeEditorScreen({
   };
 
   const saveCode = (): void => {
-    if (!navigation.isFocused()) {
-      return;
-    }
     setJustSavedPropertyId(propertyId);
     try {
       sync.enqueueEdit({
