@@ -1,3 +1,5 @@
+import {countCharacters} from './countCharacters';
+
 const MAX_GATE_CODE_LENGTH = 20;
 const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Cf}\p{Cs}\p{Zl}\p{Zp}]/u;
 
@@ -10,11 +12,10 @@ const SPOKEN_CHARACTERS: Record<string, string> = {
 
 /** Returns the message for the user, or undefined for a valid code. */
 export function validateGateCode(code: string): string | undefined {
-  const trimmedCode = code.trim();
-  if ([...trimmedCode].length > MAX_GATE_CODE_LENGTH) {
+  if (countCharacters(code) > MAX_GATE_CODE_LENGTH) {
     return `Use at most ${MAX_GATE_CODE_LENGTH} characters`;
   }
-  if (CONTROL_CHARACTER_PATTERN.test(trimmedCode)) {
+  if (CONTROL_CHARACTER_PATTERN.test(code.trim())) {
     return 'This code has a hidden character. Clear it and type it again.';
   }
   return undefined;

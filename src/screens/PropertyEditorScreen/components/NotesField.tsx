@@ -4,9 +4,10 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {mergeClasses} from '@/theme/mergeClasses';
+import {countCharacters} from '@/utils/countCharacters';
 
 import type {PropertyFormValues} from '../form/propertyFormValues';
-import {countCharacters, MAX_LENGTHS} from '../form/validatePropertyForm';
+import {MAX_LENGTHS} from '../form/validatePropertyForm';
 import {PropertyTextField} from './PropertyTextField';
 
 export function NotesField(): ReactElement {

@@ -1,4 +1,5 @@
 import type {DeliveryArea} from '@/api/types';
+import {countCharacters} from '@/utils/countCharacters';
 import {validateGateCode} from '@/utils/gateCode';
 
 import {
@@ -20,11 +21,6 @@ export const MAX_LENGTHS = {
 const MIN_NAME_LENGTH = 2;
 /** Control characters and lone surrogates, which the API refuses. */
 const HIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
-
-/** Counts as the API does: code points, after trimming. */
-export function countCharacters(text: string): number {
-  return [...text.trim()].length;
-}
 
 function validateText(text: string, maxLength: number): string | undefined {
   if (countCharacters(text) > maxLength) {
